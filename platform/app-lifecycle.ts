@@ -1,0 +1,7 @@
+/** A system prompt makes the app "inactive" on iOS and "background" on Android. */
+export type LifecycleState = "active" | "inactive" | "background";
+
+export interface AppLifecycle {
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: (state: LifecycleState) => void): () => void;
+}

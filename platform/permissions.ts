@@ -1,0 +1,12 @@
+export type PermissionKind = "photoLibrary" | "camera" | "location";
+
+/** "undetermined" can be requested; "denied" changes only in the system settings. */
+export type PermissionStatus = "undetermined" | "granted" | "limited" | "denied";
+
+export interface Permissions {
+  getPermission(kind: PermissionKind): Promise<PermissionStatus>;
+  requestPermission(kind: PermissionKind): Promise<PermissionStatus>;
+  openSystemSettings(): Promise<void>;
+  /** Lets the user change which photos limited access includes. */
+  openLimitedLibraryPicker(): Promise<void>;
+}

@@ -1,0 +1,50 @@
+import type { AppLifecycle } from "./app-lifecycle";
+import type { Billing } from "./billing";
+import type { Biometrics } from "./biometrics";
+import type { Clock } from "./clock";
+import type { Cryptography } from "./cryptography";
+import type { DeviceLocale } from "./device-locale";
+import type { FileSharer } from "./file-sharer";
+import type { FileSystem } from "./file-system";
+import type { Graphics } from "./graphics";
+import type { Haptics } from "./haptics";
+import type { ImageResizer } from "./image-resizer";
+import type { KeyValueStore } from "./key-value-store";
+import type { LocationTracker } from "./location-tracker";
+import type { MailComposer } from "./mail-composer";
+import type { NetworkMonitor } from "./network-monitor";
+import type { Permissions } from "./permissions";
+import type { PhotoLibrary } from "./photo-library";
+import type { PhotoPicker } from "./photo-picker";
+import type { Printer } from "./printer";
+import type { ScreenPrivacy } from "./screen-privacy";
+import type { SecretStore } from "./secret-store";
+import type { StampService } from "./stamp-service";
+import type { ThumbnailCache } from "./thumbnail-cache";
+
+/** Everything outside the app. An entry builds it and passes it to the root. */
+export interface Platform {
+  appLifecycle: AppLifecycle;
+  billing: Billing | null;
+  biometrics: Biometrics;
+  clock: Clock;
+  cryptography: Cryptography;
+  deviceLocale: DeviceLocale;
+  fileSharer: FileSharer;
+  fileSystem: FileSystem;
+  graphics: Graphics;
+  haptics: Haptics;
+  imageResizer: ImageResizer;
+  keyValueStore: KeyValueStore;
+  locationTracker: LocationTracker;
+  mailComposer: MailComposer;
+  networkMonitor: NetworkMonitor;
+  permissions: Permissions;
+  photoLibrary: PhotoLibrary;
+  photoPicker: PhotoPicker;
+  printer: Printer;
+  screenPrivacy: ScreenPrivacy;
+  secretStore: SecretStore;
+  stampService: StampService | null;
+  thumbnailCache: ThumbnailCache;
+}

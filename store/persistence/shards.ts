@@ -1,0 +1,32 @@
+/** The value of one storage key: records by id. */
+export type Shard = Record<string, unknown>;
+
+/** Shards by storage key. */
+export type ShardMap = Map<string, Shard>;
+
+/** A null record is a deletion. */
+export type RecordChange = [shardKey: string, recordId: string, record: unknown];
+
+export const KEY_PREFIX = "db/";
+export const SHARD_KEY_PREFIX = `${KEY_PREFIX}data/`;
+
+/** FNV-1a. It is part of the storage format: changing it requires a migration. */
+export function getShardIndex(recordId: string, shardCount: number): number {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < recordId.length; index++) {
+    hash = Math.imul(hash ^ recordId.charCodeAt(index), 0x01000193);
+  }
+  return (hash >>> 0) % shardCount;
+}
+
+export function applyChanges(shards: ShardMap, changes: RecordChange[]): void {
+  for (const [shardKey, recordId, record] of changes) {
+    const shard = shards.get(shardKey) ?? {};
+    if (record === null) {
+      delete shard[recordId];
+    } else {
+      shard[recordId] = record;
+    }
+    shards.set(shardKey, shard);
+  }
+}

@@ -1,0 +1,37 @@
+import { createDataView } from "@/utils/bytes";
+
+export const JPEG_MARKERS = { startOfScan: 0xda, endOfImage: 0xd9, app0: 0xe0, app1: 0xe1, app2: 0xe2, app13: 0xed };
+
+export interface JpegSegment {
+  marker: number;
+  /** The offset of the marker's 0xFF byte. */
+  start: number;
+  end: number;
+  /** The bytes after the length field. */
+  payload: Uint8Array;
+}
+
+/** Lists the header segments up to and including the first start-of-scan. Null if the header is malformed. */
+export function parseJpegSegments(bytes: Uint8Array): JpegSegment[] | null {
+  const view = createDataView(bytes);
+  const segments: JpegSegment[] = [];
+  // Searching for each marker skips stray bytes between segments, as decoders do.
+  let start = bytes.indexOf(0xff, 2);
+  while (start >= 0 && start + 4 <= bytes.length) {
+    const marker = view.getUint8(start + 1);
+    if (marker === 0xff || marker === 0x00) {
+      start = bytes.indexOf(0xff, start + 1);
+      continue;
+    }
+    const end = start + 2 + view.getUint16(start + 2);
+    if (end < start + 4 || end > bytes.length) {
+      return null;
+    }
+    segments.push({ marker, start, end, payload: bytes.subarray(start + 4, end) });
+    if (marker === JPEG_MARKERS.startOfScan) {
+      return segments;
+    }
+    start = bytes.indexOf(0xff, end);
+  }
+  return null;
+}

@@ -1,0 +1,47 @@
+import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
+import type { SkiaApi } from "@/platform/graphics";
+
+/** ImageFormat.JPEG. Importing the enum's value would load Skia before the entry has prepared it. */
+const SKIA_JPEG_FORMAT = 3;
+
+/** Decodes `bytes` for the duration of `task`. Skia's memory is not garbage-collected in time. */
+export function runWithSkiaImage<Result>(skia: SkiaApi, bytes: Uint8Array, task: (image: SkImage) => Result): Result {
+  const data = skia.Data.fromBytes(bytes);
+  const image = skia.Image.MakeImageFromEncoded(data);
+  try {
+    if (!image) {
+      throw new Error(`Skia failed to decode ${bytes.length} bytes`);
+    }
+    return task(image);
+  } finally {
+    image?.dispose();
+    data.dispose();
+  }
+}
+
+/** Draws the image on white, then `drawOverlay`, and encodes a JPEG. `quality` is from 0 to 1. */
+export function composeJpeg(
+  skia: SkiaApi,
+  bytes: Uint8Array,
+  quality: number,
+  drawOverlay?: (canvas: SkCanvas) => void,
+): Uint8Array {
+  return runWithSkiaImage(skia, bytes, (image) => {
+    const surface = skia.Surface.Make(image.width(), image.height());
+    if (!surface) {
+      throw new Error(`Skia failed to allocate a surface of ${image.width()} x ${image.height()}`);
+    }
+    let snapshot: SkImage | undefined;
+    try {
+      const canvas = surface.getCanvas();
+      canvas.clear(skia.Color("white"));
+      canvas.drawImage(image, 0, 0);
+      drawOverlay?.(canvas);
+      snapshot = surface.makeImageSnapshot();
+      return snapshot.encodeToBytes(SKIA_JPEG_FORMAT, Math.round(quality * 100));
+    } finally {
+      snapshot?.dispose();
+      surface.dispose();
+    }
+  });
+}

@@ -1,0 +1,45 @@
+import { groupBy, sortBy } from "lodash-es";
+import type { Photo } from "@/models/photo";
+import { createNameAllocator } from "@/services/naming/photo-names";
+import type { RecordMap } from "@/store/collection-store";
+import { memoizeByReference } from "@/utils/memoize-by-reference";
+import { foldCase } from "@/utils/text";
+
+const NO_PHOTOS: Photo[] = [];
+
+const groupPhotosByFolder = memoizeByReference((photos: RecordMap<Photo>) =>
+  groupBy([...photos.values()], (photo) => photo.folderId),
+);
+
+/** The result is unordered. */
+export function getFolderPhotos(photos: RecordMap<Photo>, folderId: string): readonly Photo[] {
+  const groups = groupPhotosByFolder(photos);
+  return (Object.hasOwn(groups, folderId) && groups[folderId]) || NO_PHOTOS;
+}
+
+/** The capture time, or the import time of a photo that has none. */
+export function getPhotoDate(photo: Photo): string {
+  return photo.takenAt ?? photo.addedAt;
+}
+
+export function sortPhotosByTime(photos: readonly Photo[]): Photo[] {
+  return sortBy(photos, [(photo) => Date.parse(getPhotoDate(photo)), (photo) => photo.displayName]);
+}
+
+/** Padding the numbers sorts "2" before "10". */
+export function sortPhotosByName(photos: readonly Photo[]): Photo[] {
+  return sortBy(photos, (photo) =>
+    foldCase(photo.displayName.normalize("NFKD")).replace(/\d+/g, (digits) => digits.padStart(12, "0")),
+  );
+}
+
+/** Allocates names that are unique in a folder. The photos in `releasedPhotoIds` give their names up. */
+export function createFolderNameAllocator(
+  photos: RecordMap<Photo>,
+  folderId: string,
+  releasedPhotoIds: readonly string[] = [],
+): (name: string) => string {
+  const releasedIds = new Set(releasedPhotoIds);
+  const otherPhotos = getFolderPhotos(photos, folderId).filter((photo) => !releasedIds.has(photo.id));
+  return createNameAllocator(otherPhotos.map((photo) => photo.displayName));
+}

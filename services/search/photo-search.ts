@@ -1,0 +1,54 @@
+import { deburr } from "lodash-es";
+import type { Photo } from "@/models/photo";
+import { sortPhotosByTime } from "@/services/photos/photo-queries";
+import type { RecordMap } from "@/store/collection-store";
+import { normalizeDigits } from "@/utils/digits";
+import { memoizeByReference } from "@/utils/memoize-by-reference";
+import { foldCase } from "@/utils/text";
+
+/** Arabic vowel signs, tatweel and zero-width characters. Devanagari and kana marks change the word, so they stay. */
+const IGNORED_CHARACTERS = /[\u064b-\u065f]|\u0670|\u0640|[\u200b-\u200f]/g;
+const PRINTABLE_ASCII = /^[ -~\n]*$/;
+
+export type SearchIndex = readonly { photo: Photo; text: string }[];
+
+function normalizeSearchText(text: string): string {
+  if (PRINTABLE_ASCII.test(text)) {
+    return text.toLowerCase();
+  }
+  const unaccentedText = deburr(foldCase(text).normalize("NFKD")).replace(IGNORED_CHARACTERS, "");
+  return normalizeDigits(unaccentedText)
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replaceAll("ى", "ي")
+    .replaceAll("ة", "ه")
+    .normalize("NFC");
+}
+
+const getSearchText = memoizeByReference((photo: Photo) =>
+  normalizeSearchText([photo.displayName, photo.description, photo.caption, ...photo.tags].join("\n")),
+);
+
+/** Newest first. */
+export const buildSearchIndex = memoizeByReference((photos: RecordMap<Photo>): SearchIndex =>
+  sortPhotosByTime([...photos.values()])
+    .reverse()
+    .map((photo) => ({ photo, text: getSearchText(photo) })),
+);
+
+/** Every word of `query` must occur in the photo's text or in its folder's name. */
+export function searchPhotos(
+  index: SearchIndex,
+  folders: readonly { id: string; name: string }[],
+  query: string,
+): Photo[] {
+  const terms = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  let matches = terms.length > 0 ? index : [];
+  for (const term of terms) {
+    const folderIds = new Set(
+      folders.filter(({ name }) => normalizeSearchText(name).includes(term)).map(({ id }) => id),
+    );
+    matches = matches.filter(({ photo, text }) => folderIds.has(photo.folderId) || text.includes(term));
+  }
+  return matches.map(({ photo }) => photo);
+}

@@ -1,0 +1,24 @@
+import { type PaidTier, type Tier, TIERS } from "@/models/entitlement";
+
+/** The lowest tier that includes each feature. Anything that is not listed is free. */
+export const FEATURE_TIERS = {
+  reports: "personal",
+  vault: "personal",
+  tags: "personal",
+  noAds: "personal",
+  batchRename: "pro",
+  watermark: "pro",
+  shareOptimizer: "pro",
+} as const satisfies Record<string, PaidTier>;
+
+export type Feature = keyof typeof FEATURE_TIERS;
+
+export const FEATURES = Object.keys(FEATURE_TIERS) as Feature[];
+
+export function isTierAtLeast(tier: Tier, minimumTier: Tier): boolean {
+  return TIERS.indexOf(tier) >= TIERS.indexOf(minimumTier);
+}
+
+export function hasFeature(tier: Tier, feature: Feature): boolean {
+  return isTierAtLeast(tier, FEATURE_TIERS[feature]);
+}

@@ -18,7 +18,7 @@ function isNonAsciiText({ id, value }: IptcDataset): boolean {
   return id >> 8 <= LAST_TEXT_RECORD && !BINARY_DATASET_IDS.includes(id) && value.some((byte) => byte > 0x7f);
 }
 
-/** The phone's TextDecoder is UTF-8 only. exifreader decodes legacy text but takes only files, so `value` is wrapped. */
+/** The phone's TextDecoder is UTF-8 only. exifreader decodes legacy text but takes only files, hence the wrapper. */
 function decodeLegacyText(value: Uint8Array): string | undefined {
   const resource = createIptcResource(encodeIptcDatasets([{ id: DATASET_IDS.caption, value }]));
   const header = encodeJpegHeader(replacePhotoshopResources([], [resource]));

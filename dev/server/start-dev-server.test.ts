@@ -16,7 +16,7 @@ async function startTestServer(databaseUrl) {
 describeWithDatabase("startDevServer", () => {
   test("confirms stamps although a transaction for a previous chain is stored", async () => {
     const { databaseUrl, pool } = await createMigratedDatabase();
-    await insertBatch(pool, [], { root: zeroHash, paths: [] });
+    await insertBatch(pool, [], { root: zeroHash, proofs: [] });
     const { id } = await findUnconfirmedBatch(pool);
     await saveBatchTransaction(pool, id, { chainId: ANVIL_CHAIN_ID, nonce: 7, hash: zeroHash, serialized: "0x" });
     const { url } = await startTestServer(databaseUrl);

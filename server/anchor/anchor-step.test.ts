@@ -7,7 +7,7 @@ import { runAnchorStep } from "@/server/anchor/anchor-step";
 import { readServerConfig } from "@/server/config";
 import { findUnconfirmedBatch } from "@/server/database/batch-queries";
 import { findOrCreateStamp, findStamp } from "@/server/database/stamp-queries";
-import { createStampLeaf } from "@/server/proof/stamp-leaf";
+import { computeSubmissionDigest } from "@/server/proof/submission-digest";
 import { verifyProof } from "@/server/proof/verify-proof";
 import { createMigratedDatabase, describeWithDatabase } from "@/server/test/database-suite";
 import { runScript } from "@/server/test/run-script";
@@ -22,7 +22,7 @@ async function createFixture({ settings = {}, anvilArguments = [], batchInterval
   const testChain = await startTestChain(anvilArguments);
   const environment = { ...buildDevEnvironment(databaseUrl, testChain.chainRpcUrl), ...settings };
   const chain = createAnchorChain(readServerConfig(environment));
-  const addStamp = (photoContent) => findOrCreateStamp(pool, createStampLeaf(buildStampRequest(photoContent)));
+  const addStamp = (photoContent) => findOrCreateStamp(pool, computeSubmissionDigest(buildStampRequest(photoContent)));
   const runStep = () => runAnchorStep(pool, chain, batchIntervalMs);
   const runUntil = (expected) => vi.waitUntil(async () => (await runStep()) === expected, WAIT_OPTIONS);
   const { txRef } = await addStamp("photo");

@@ -12,7 +12,7 @@ import {
 } from "@/server/database/batch-queries";
 import type { Queryable } from "@/server/database/create-pool";
 import { listUnbatchedStamps } from "@/server/database/stamp-queries";
-import { buildMerkleProofsInThread } from "@/server/proof/merkle-thread";
+import { buildMerkleTreeInThread } from "@/server/proof/merkle-thread";
 
 export type AnchorStepResult = "idle" | "batched" | "signed" | "sent" | "confirmed" | "discarded";
 
@@ -26,7 +26,8 @@ async function createBatch(database: Queryable): Promise<AnchorStepResult> {
     return "idle";
   }
   const txRefs = stamps.map((stamp) => stamp.txRef);
-  await insertBatch(database, txRefs, await buildMerkleProofsInThread(stamps));
+  const tree = await buildMerkleTreeInThread(stamps.map((stamp) => stamp.submissionDigest));
+  await insertBatch(database, txRefs, tree);
   return "batched";
 }
 

@@ -3,14 +3,14 @@ import { z } from "zod";
 import { stampRequestSchema } from "@/models/stamp-api";
 import type { Queryable } from "@/server/database/create-pool";
 import { findOrCreateStamp, findStamp } from "@/server/database/stamp-queries";
-import { createStampLeaf } from "@/server/proof/stamp-leaf";
+import { computeSubmissionDigest } from "@/server/proof/submission-digest";
 
 const stampParamsSchema = z.object({ txRef: z.uuid() });
 
 export function registerRoutes(api: FastifyInstance, database: Queryable): void {
   api.post("/stamps", async (request) => {
-    const leaf = createStampLeaf(stampRequestSchema.parse(request.body));
-    return findOrCreateStamp(database, leaf);
+    const submissionDigest = computeSubmissionDigest(stampRequestSchema.parse(request.body));
+    return findOrCreateStamp(database, submissionDigest);
   });
 
   api.get("/stamps/:txRef", async (request, reply) => {

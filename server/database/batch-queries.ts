@@ -1,6 +1,6 @@
 import type { Hex } from "viem";
 import type { Queryable } from "@/server/database/create-pool";
-import type { MerkleProofs } from "@/server/proof/merkle-tree";
+import type { SaltedMerkleTree } from "@/server/proof/merkle-tree";
 
 export interface SignedTransaction {
   chainId: number;
@@ -35,14 +35,14 @@ export async function hasSignedWithin(database: Queryable, intervalMs: number): 
   return rows.length > 0;
 }
 
-/** `proofs.paths` is in the order of `txRefs`. One statement, so a crash leaves no partial batch. */
-export async function insertBatch(database: Queryable, txRefs: string[], proofs: MerkleProofs): Promise<void> {
+/** `tree.proofs` is in the order of `txRefs`. One statement, so a crash leaves no partial batch. */
+export async function insertBatch(database: Queryable, txRefs: string[], tree: SaltedMerkleTree): Promise<void> {
   await database.query(
     `WITH batch AS (INSERT INTO batches (merkle_root) VALUES ($1) RETURNING id)
-     UPDATE stamps SET batch_id = batch.id, merkle_path = member.path
-     FROM batch, unnest($2::uuid[], $3::jsonb[]) AS member (tx_ref, path)
+     UPDATE stamps SET batch_id = batch.id, proof = member.proof
+     FROM batch, ROWS FROM (unnest($2::uuid[]), jsonb_array_elements($3)) AS member (tx_ref, proof)
      WHERE stamps.tx_ref = member.tx_ref`,
-    [proofs.root, txRefs, proofs.paths.map((path) => JSON.stringify(path))],
+    [tree.root, txRefs, JSON.stringify(tree.proofs)],
   );
 }
 

@@ -1,46 +1,43 @@
 import type { Hex } from "viem";
 import type { StampResponse } from "@/models/stamp-api";
 import type { Queryable } from "@/server/database/create-pool";
-import type { StampLeaf } from "@/server/proof/stamp-leaf";
+import type { MerkleProof } from "@/server/proof/merkle-tree";
 
-interface UnbatchedStamp extends StampLeaf {
+interface UnbatchedStamp {
   txRef: string;
+  submissionDigest: Hex;
 }
 
-type StampRow =
-  | { txRef: string; txHash: null }
-  | { txRef: string; txHash: Hex; chainId: string; salt: Hex; path: Hex[] };
+type StampRow = { txRef: string; txHash: null } | { txRef: string; txHash: Hex; chainId: string; proof: MerkleProof };
 
 const SELECT_STAMP = `
-  SELECT tx_ref AS "txRef", tx_hash AS "txHash", chain_id AS "chainId", salt, merkle_path AS path
+  SELECT tx_ref AS "txRef", tx_hash AS "txHash", chain_id AS "chainId", proof
   FROM stamps LEFT JOIN batches ON batches.id = stamps.batch_id AND batches.confirmed_at IS NOT NULL`;
 
 function toStampResponse(row: StampRow): StampResponse {
   if (row.txHash === null) {
     return { txRef: row.txRef, status: "pending" };
   }
-  const { txRef, chainId, txHash, salt, path } = row;
-  return { txRef, status: "confirmed", chainId: Number(chainId), txHash, proof: { salt, path } };
+  const { txRef, chainId, txHash, proof } = row;
+  return { txRef, status: "confirmed", chainId: Number(chainId), txHash, proof };
 }
 
 /** Returns the new stamp's `txRef`, or undefined if a stamp with this `submissionDigest` exists. */
-export async function insertStamp(database: Queryable, leaf: StampLeaf): Promise<string | undefined> {
+export async function insertStamp(database: Queryable, submissionDigest: Hex): Promise<string | undefined> {
   const { rows } = await database.query<{ txRef: string }>(
-    `INSERT INTO stamps (submission_digest, salt) VALUES ($1, $2)
+    `INSERT INTO stamps (submission_digest) VALUES ($1)
      ON CONFLICT (submission_digest) DO NOTHING RETURNING tx_ref AS "txRef"`,
-    [leaf.submissionDigest, leaf.salt],
+    [submissionDigest],
   );
   return rows[0]?.txRef;
 }
 
-export async function findOrCreateStamp(database: Queryable, leaf: StampLeaf): Promise<StampResponse> {
-  const txRef = await insertStamp(database, leaf);
+export async function findOrCreateStamp(database: Queryable, submissionDigest: Hex): Promise<StampResponse> {
+  const txRef = await insertStamp(database, submissionDigest);
   if (txRef) {
     return { txRef, status: "pending" };
   }
-  const { rows } = await database.query<StampRow>(`${SELECT_STAMP} WHERE submission_digest = $1`, [
-    leaf.submissionDigest,
-  ]);
+  const { rows } = await database.query<StampRow>(`${SELECT_STAMP} WHERE submission_digest = $1`, [submissionDigest]);
   if (!rows[0]) {
     throw new Error("The stamp that conflicts on submission_digest no longer exists");
   }
@@ -54,7 +51,7 @@ export async function findStamp(database: Queryable, txRef: string): Promise<Sta
 
 export async function listUnbatchedStamps(database: Queryable, limit: number): Promise<UnbatchedStamp[]> {
   const { rows } = await database.query<UnbatchedStamp>(
-    `SELECT tx_ref AS "txRef", submission_digest AS "submissionDigest", salt
+    `SELECT tx_ref AS "txRef", submission_digest AS "submissionDigest"
      FROM stamps WHERE batch_id IS NULL ORDER BY created_at LIMIT $1`,
     [limit],
   );

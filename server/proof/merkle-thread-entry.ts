@@ -1,4 +1,4 @@
 import { parentPort, workerData } from "node:worker_threads";
-import { buildMerkleProofs } from "./merkle-tree";
+import { buildMerkleTree } from "./merkle-tree";
 
-parentPort?.postMessage(buildMerkleProofs(workerData));
+parentPort?.postMessage(buildMerkleTree(workerData));

@@ -1,24 +1,32 @@
+import { randomBytes } from "node:crypto";
 import { StandardMerkleTree } from "@openzeppelin/merkle-tree";
 import type { Hex } from "viem";
-import type { StampLeaf } from "@/server/proof/stamp-leaf";
+import type { ConfirmedStampResponse } from "@/models/stamp-api";
 
-export interface MerkleProofs {
+export type MerkleProof = ConfirmedStampResponse["proof"];
+
+export interface SaltedMerkleTree {
   root: Hex;
-  /** The sibling hashes from each leaf up to the root, in the order of the leaves. */
-  paths: Hex[][];
+  /** One for each submission digest, in the same order. */
+  proofs: MerkleProof[];
 }
+
+type Leaf = [submissionDigest: Hex, salt: Hex];
 
 const LEAF_ENCODING = ["bytes32", "bytes32"];
 
-function toLeafValues({ submissionDigest, salt }: StampLeaf): Hex[] {
-  return [submissionDigest, salt];
+/** Without the salt, anyone who has a copy of the photo could recognize its leaf in a root or in another path. */
+function createLeaf(submissionDigest: Hex): Leaf {
+  return [submissionDigest, `0x${randomBytes(32).toString("hex")}`];
 }
 
-export function buildMerkleProofs(leaves: StampLeaf[]): MerkleProofs {
-  const tree = StandardMerkleTree.of(leaves.map(toLeafValues), LEAF_ENCODING);
-  return { root: tree.root as Hex, paths: leaves.map((_, index) => tree.getProof(index) as Hex[]) };
+export function buildMerkleTree(submissionDigests: Hex[]): SaltedMerkleTree {
+  const leaves = submissionDigests.map(createLeaf);
+  const tree = StandardMerkleTree.of(leaves, LEAF_ENCODING);
+  const proofs = leaves.map(([, salt], index) => ({ salt, path: tree.getProof(index) as Hex[] }));
+  return { root: tree.root as Hex, proofs };
 }
 
-export function verifyMerklePath(root: Hex, leaf: StampLeaf, path: Hex[]): boolean {
-  return StandardMerkleTree.verify(root, LEAF_ENCODING, toLeafValues(leaf), path);
+export function verifyMerkleProof(root: Hex, submissionDigest: Hex, { salt, path }: MerkleProof): boolean {
+  return StandardMerkleTree.verify<Leaf>(root, LEAF_ENCODING, [submissionDigest, salt], path);
 }

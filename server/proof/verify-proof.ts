@@ -1,8 +1,8 @@
 import { hash } from "node:crypto";
 import type { StampProofFile } from "@/models/stamp-api";
 import { assertChainId, countConfirmations, createChainClient, findReceipt } from "@/server/chain-client";
-import { verifyMerklePath } from "@/server/proof/merkle-tree";
-import { computeSubmissionDigest } from "@/server/proof/stamp-leaf";
+import { verifyMerkleProof } from "@/server/proof/merkle-tree";
+import { computeSubmissionDigest } from "@/server/proof/submission-digest";
 
 export interface VerifiedAnchor {
   blockNumber: bigint;
@@ -30,8 +30,7 @@ export async function verifyProof(
   }
 
   const { input: merkleRoot } = await client.getTransaction({ hash: txHash });
-  const leaf = { submissionDigest: computeSubmissionDigest(proofFile), salt: proof.salt };
-  if (!verifyMerklePath(merkleRoot, leaf, proof.path)) {
+  if (!verifyMerkleProof(merkleRoot, computeSubmissionDigest(proofFile), proof)) {
     throw new Error(`Transaction ${txHash} does not anchor this sha256, takenAt, lat, lon and proof`);
   }
 

@@ -21,11 +21,10 @@ CREATE INDEX batches_signed_at ON batches (signed_at);
 CREATE TABLE stamps (
   tx_ref uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   submission_digest text NOT NULL UNIQUE,
-  salt text NOT NULL,
   created_at timestamptz NOT NULL DEFAULT now(),
   batch_id integer REFERENCES batches,
-  merkle_path jsonb,
-  CONSTRAINT stamps_batch_has_path CHECK ((batch_id IS NULL) = (merkle_path IS NULL))
+  proof jsonb,
+  CONSTRAINT stamps_batch_has_proof CHECK ((batch_id IS NULL) = (proof IS NULL))
 );
 
 CREATE INDEX stamps_unbatched ON stamps (created_at) WHERE batch_id IS NULL;

@@ -1,6 +1,13 @@
+export type BiometricResult = "success" | "failure" | "cancelled";
+
+export interface BiometricPrompt {
+  message: string;
+  cancelLabel: string;
+}
+
 export interface Biometrics {
   /** True if a strong biometric is enrolled. */
   isAvailable(): Promise<boolean>;
   /** The device passcode is not accepted. */
-  authenticateUser(prompt: { message: string; cancelLabel: string }): Promise<boolean>;
+  authenticateUser(prompt: BiometricPrompt): Promise<BiometricResult>;
 }

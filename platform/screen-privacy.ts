@@ -1,4 +1,4 @@
 export interface ScreenPrivacy {
-  /** While enabled, the app switcher and screenshots do not show the screen. */
+  /** While enabled, the app switcher does not show the screen. */
   setProtectionEnabled(isEnabled: boolean): Promise<void>;
 }

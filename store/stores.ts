@@ -11,6 +11,8 @@ import {
 } from "@/models/report-preferences";
 import { type PendingCapture, pendingCaptureSchema, type Session, sessionSchema } from "@/models/session";
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from "@/models/settings";
+import { type Stamp, stampSchema } from "@/models/stamp";
+import { DEFAULT_WATERMARK_PRESET, type WatermarkPreset, watermarkPresetSchema } from "@/models/watermark";
 import type { KeyValueStore } from "@/platform/key-value-store";
 import { type CollectionStore, createCollectionStore } from "./collection-store";
 import { type Database, openDatabase } from "./persistence/database";
@@ -28,6 +30,8 @@ export interface Stores {
   businessProfileStore: ValueStore<BusinessProfile>;
   entitlementStore: ValueStore<EntitlementState>;
   cacheStore: ValueStore<CacheState>;
+  stampStore: CollectionStore<Stamp>;
+  watermarkPresetStore: ValueStore<WatermarkPreset>;
   settingsStore: ValueStore<Settings>;
 }
 
@@ -51,6 +55,13 @@ export async function openStores(keyValueStore: KeyValueStore): Promise<Stores> 
     businessProfileStore: createValueStore(database, "business-profile", businessProfileSchema, EMPTY_BUSINESS_PROFILE),
     entitlementStore: createValueStore(database, "entitlement", entitlementStateSchema, DEFAULT_ENTITLEMENT_STATE),
     cacheStore: createValueStore(database, "cache", cacheStateSchema, DEFAULT_CACHE_STATE),
+    stampStore: createCollectionStore(database, "stamps", stampSchema, 256),
+    watermarkPresetStore: createValueStore(
+      database,
+      "watermark-preset",
+      watermarkPresetSchema,
+      DEFAULT_WATERMARK_PRESET,
+    ),
     settingsStore: createValueStore(database, "settings", settingsSchema, DEFAULT_SETTINGS),
   };
 }

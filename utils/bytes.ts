@@ -1,3 +1,5 @@
+import { fromByteArray } from "base64-js";
+
 export function createDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
@@ -14,4 +16,8 @@ export function concatBytes(parts: readonly Uint8Array[]): Uint8Array {
     offset += part.length;
   }
   return result;
+}
+
+export function toJpegDataUri(bytes: Uint8Array): string {
+  return `data:image/jpeg;base64,${fromByteArray(bytes)}`;
 }

@@ -22,3 +22,8 @@ export function truncateUtf8(text: string, maxBytes: number): string {
 export function foldCase(text: string): string {
   return text.toUpperCase().toLowerCase().replaceAll("ς", "σ");
 }
+
+/** Keeps a reference number or a pair of coordinates in order inside right-to-left text. */
+export function isolateLeftToRight(text: string): string {
+  return `\u2066${text}\u2069`;
+}

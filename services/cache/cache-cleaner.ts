@@ -107,7 +107,7 @@ export function createCacheCleaner({ cacheDirectory, cacheStore, clock, isLeased
   }
 
   return {
-    measureCache: async () => summarizeCache((await scanCache(cacheDirectory)).files),
+    measureCache: async () => summarizeCache((await scanCache(cacheDirectory)).files, clock.getCurrentTime()),
     clearCache: (kinds, options = {}) => runSerially(() => clearCache(kinds, options)),
     enforceLimits: () => runSerially(enforceLimits),
   };

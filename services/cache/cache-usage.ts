@@ -10,6 +10,7 @@ export interface KindUsage extends FileTotals {
 }
 
 export interface CacheUsage {
+  measuredAt: number;
   /** The sum of `kinds`. */
   total: FileTotals;
   kinds: KindUsage[];
@@ -33,12 +34,13 @@ function findLargestFiles(files: readonly CacheFile[]): CacheFile[] {
   return largestFiles;
 }
 
-export function summarizeCache(files: readonly CacheFile[]): CacheUsage {
+export function summarizeCache(files: readonly CacheFile[], measuredAt: number): CacheUsage {
   const kinds = CACHE_KINDS.map((kind) => {
     const kindFiles = files.filter((file) => file.kind === kind);
     return { kind, ...sumFiles(kindFiles), largestFiles: findLargestFiles(kindFiles) };
   });
   return {
+    measuredAt,
     total: { fileCount: sumBy(kinds, "fileCount"), bytes: sumBy(kinds, "bytes") },
     kinds,
     system: sumFiles(files.filter((file) => file.kind === "system")),

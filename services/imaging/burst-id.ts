@@ -1,4 +1,5 @@
 import type { ExpandedTags } from "exifreader";
+import { get } from "lodash-es";
 import { createDataView, readAscii } from "@/utils/bytes";
 
 const APPLE_BURST_TAG = 0x000b;
@@ -25,7 +26,7 @@ function readAppleBurstId(makerNote: Uint8Array): string | null {
 
 /** Neither photo library exposes a burst identifier, so it comes from Google's XMP or Apple's maker note. */
 export function readBurstId(tags: ExpandedTags): string | null {
-  const makerNote = tags.exif?.MakerNote?.value;
+  const makerNote = get(tags.exif, "MakerNote.value");
   const appleBurstId = Array.isArray(makerNote) ? readAppleBurstId(Uint8Array.from(makerNote)) : null;
   return tags.xmp?.BurstID?.description.slice(0, 2 * UUID_LENGTH) || appleBurstId;
 }

@@ -92,3 +92,12 @@ export function readImageMetadata(bytes: Uint8Array, decodedSize?: Size): ImageM
     burstId: readBurstId(tags),
   };
 }
+
+/** True for a complete JPEG whose pixels need no rotation or mirroring. */
+export function isUprightJpeg(bytes: Uint8Array): boolean {
+  return (
+    detectImageFormat(bytes) === "jpeg" &&
+    isCompleteImage(bytes, "jpeg") &&
+    (readTags(bytes).exif?.Orientation?.value ?? 1) === 1
+  );
+}

@@ -1,5 +1,7 @@
 import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
+import { AppError } from "@/models/app-error";
 import type { SkiaApi } from "@/platform/graphics";
+import type { Size } from "@/utils/size";
 
 /** ImageFormat.JPEG. Importing the enum's value would load Skia before the entry has prepared it. */
 const SKIA_JPEG_FORMAT = 3;
@@ -10,7 +12,7 @@ export function runWithSkiaImage<Result>(skia: SkiaApi, bytes: Uint8Array, task:
   const image = skia.Image.MakeImageFromEncoded(data);
   try {
     if (!image) {
-      throw new Error(`Skia failed to decode ${bytes.length} bytes`);
+      throw new AppError("photos.errors.damaged", `Skia failed to decode ${bytes.length} bytes`);
     }
     return task(image);
   } finally {
@@ -24,7 +26,7 @@ export function composeJpeg(
   skia: SkiaApi,
   bytes: Uint8Array,
   quality: number,
-  drawOverlay?: (canvas: SkCanvas) => void,
+  drawOverlay?: (canvas: SkCanvas, size: Size) => void,
 ): Uint8Array {
   return runWithSkiaImage(skia, bytes, (image) => {
     const surface = skia.Surface.Make(image.width(), image.height());
@@ -36,7 +38,7 @@ export function composeJpeg(
       const canvas = surface.getCanvas();
       canvas.clear(skia.Color("white"));
       canvas.drawImage(image, 0, 0);
-      drawOverlay?.(canvas);
+      drawOverlay?.(canvas, { width: image.width(), height: image.height() });
       snapshot = surface.makeImageSnapshot();
       return snapshot.encodeToBytes(SKIA_JPEG_FORMAT, Math.round(quality * 100));
     } finally {

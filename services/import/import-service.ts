@@ -1,12 +1,12 @@
-import { chunk, noop } from "lodash-es";
-import { AppError, type SkippedItem } from "@/models/app-error";
+import { AppError } from "@/models/app-error";
 import type { NewPhoto } from "@/models/photo";
 import type { PickedImage } from "@/platform/photo-picker";
 import type { Platform } from "@/platform/platform";
-import type { ImageMetadata } from "@/services/imaging/image-metadata";
+import { type ImageMetadata, readImageMetadata } from "@/services/imaging/image-metadata";
 import { normalizeName, replaceForbiddenCharacters } from "@/services/naming/photo-names";
 import type { PhotoService } from "@/services/photos/photo-service";
 import { getPrivatePhotoFile } from "@/services/photos/photo-source";
+import { type BatchResult, runBatch } from "@/services/photos/run-batch";
 import { assertFreeSpace } from "@/services/storage/disk-space";
 import type { TempFileService } from "@/services/temp-files/temp-file-service";
 import type { Stores } from "@/store/stores";
@@ -19,14 +19,9 @@ const REQUIRED_FREE_BYTES = 20_000_000;
 /** Each batch costs one store update and one write. */
 const BATCH_SIZE = 10;
 
-export interface ImportResult {
-  importedCount: number;
-  skippedItems: SkippedItem[];
-}
-
 export interface ImportService {
   /** Opens the picker. Aborting keeps the photos that are already imported. */
-  importPhotos(folderId: string, options?: JobOptions): Promise<ImportResult>;
+  importPhotos(folderId: string, options?: JobOptions): Promise<BatchResult>;
 }
 
 type ImportedPhoto = Omit<NewPhoto, "folderId">;
@@ -62,19 +57,29 @@ export function createImportService({
   photoService,
   tempFileService,
 }: Dependencies): ImportService {
-  async function identifyAsset(image: PickedImage, metadata: ImageMetadata): Promise<string | null> {
-    if (!image.assetId) {
-      // The query rejects without the library permission, which the picker does not need.
-      return findMatchingAsset(photoLibrary, metadata).catch(() => null);
+  /** `assetId` is null where the asset cannot be identified. */
+  async function identifyAsset(
+    image: PickedImage,
+  ): Promise<{ assetId: string | null; bytes: Uint8Array; metadata: ImageMetadata }> {
+    const pickedCopy = await readPickedImage(fileSystem, image);
+    if (image.assetId) {
+      // Under limited access the picker can return an asset that the app may not read.
+      const { availability } = await photoLibrary.getAssetStatus(image.assetId);
+      return { ...pickedCopy, assetId: availability === "missing" ? null : image.assetId };
     }
-    // Under limited access the picker can return an asset that the app may not read.
-    const { availability } = await photoLibrary.getAssetStatus(image.assetId);
-    return availability === "missing" ? null : image.assetId;
+    // The query rejects without the library permission, which the picker does not need.
+    const assetId = await findMatchingAsset(photoLibrary, pickedCopy.metadata).catch(() => null);
+    if (!assetId) {
+      return { ...pickedCopy, assetId };
+    }
+    // Android's picker can zero the GPS bytes of its copy, so the position and the hash come from the asset.
+    const bytes = await photoLibrary.readAsset(assetId);
+    return { assetId, bytes, metadata: readImageMetadata(bytes, image) };
   }
 
   async function preparePhoto(image: PickedImage, unrecordedPhotos: ImportedPhoto[]): Promise<ImportedPhoto> {
-    const { bytes, metadata } = await readPickedImage(fileSystem, image);
-    const [assetId, sha256] = await Promise.all([identifyAsset(image, metadata), cryptography.computeSha256(bytes)]);
+    const { assetId, bytes, metadata } = await identifyAsset(image);
+    const sha256 = await cryptography.computeSha256(bytes);
     const id = cryptography.createUuid();
     const privateFile = getPrivatePhotoFile(id, metadata.format);
     const originalName = getPickedFileName(image);
@@ -96,28 +101,18 @@ export function createImportService({
     return photo;
   }
 
-  async function importImages(
-    folderId: string,
-    images: PickedImage[],
-    { signal, onProgress }: JobOptions,
-  ): Promise<ImportResult> {
-    const result: ImportResult = { importedCount: 0, skippedItems: [] };
-    let completedCount = 0;
-    for (const batch of chunk(images, BATCH_SIZE)) {
-      const photos: ImportedPhoto[] = [];
-      for (const image of batch) {
-        try {
-          if (!signal?.aborted) {
-            photos.push(await preparePhoto(image, photos));
-          }
-        } catch (error) {
-          result.skippedItems.push({ name: getPickedFileName(image), error });
-        }
-        await fileSystem.deleteFile(image.file).catch(noop);
-        onProgress?.({ completedCount: ++completedCount, totalCount: images.length });
+  async function importImages(folderId: string, images: PickedImage[], options: JobOptions): Promise<BatchResult> {
+    const unrecordedPhotos: ImportedPhoto[] = [];
+    const result = await runBatch(images, getPickedFileName, options, async (image) => {
+      const photo = await preparePhoto(image, unrecordedPhotos);
+      unrecordedPhotos.push(photo);
+      // A private copy is recorded at once, so that a kill leaves no file without a record.
+      if (photo.storage === "private" || unrecordedPhotos.length >= BATCH_SIZE) {
+        photoService.addPhotos(folderId, unrecordedPhotos.splice(0));
       }
-      result.importedCount += photoService.addPhotos(folderId, photos).length;
-    }
+    });
+    photoService.addPhotos(folderId, unrecordedPhotos);
+    await Promise.allSettled(images.map((image) => fileSystem.deleteFile(image.file)));
     await database.flushChanges();
     return result;
   }

@@ -3,7 +3,7 @@ import { AppError } from "@/models/app-error";
 import { countCharacters, truncateCharacters } from "@/utils/text";
 import { normalizeName, PHOTO_NAME_MAX_LENGTH, replaceForbiddenCharacters, validatePhotoName } from "./photo-names";
 
-export const PATTERN_TOKENS = ["folder", "date", "time", "seq"];
+export const PATTERN_TOKENS = ["folder", "date", "time", "seq"] as const;
 
 /** CJK keyboards type full-width braces. */
 const TOKEN_PATTERN = /[{｛]\s*(\w+)\s*[}｝]/g;

@@ -1,4 +1,5 @@
 import { groupBy, sortBy } from "lodash-es";
+import { AppError } from "@/models/app-error";
 import type { Photo } from "@/models/photo";
 import { createNameAllocator } from "@/services/naming/photo-names";
 import type { RecordMap } from "@/store/collection-store";
@@ -42,4 +43,17 @@ export function createFolderNameAllocator(
   const releasedIds = new Set(releasedPhotoIds);
   const otherPhotos = getFolderPhotos(photos, folderId).filter((photo) => !releasedIds.has(photo.id));
   return createNameAllocator(otherPhotos.map((photo) => photo.displayName));
+}
+
+/** Decimal degrees with a point in every language, which is the form that map apps accept. */
+export function formatCoordinates({ lat, lon }: Pick<Photo, "lat" | "lon">): string | null {
+  return lat === null || lon === null ? null : `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+}
+
+export function requirePhoto(photos: RecordMap<Photo>, photoId: string): Photo {
+  const photo = photos.get(photoId);
+  if (!photo) {
+    throw new AppError("photos.errors.missing", `No photo has the id ${photoId}`);
+  }
+  return photo;
 }

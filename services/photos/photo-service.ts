@@ -1,5 +1,5 @@
 import { difference, isEqual } from "lodash-es";
-import { AppError, throwIfError } from "@/models/app-error";
+import { throwIfError } from "@/models/app-error";
 import { createPhotoRecord, type NewPhoto, type Photo } from "@/models/photo";
 import type { Platform } from "@/platform/platform";
 import { resolveFolderId } from "@/services/folders/folder-queries";
@@ -9,7 +9,7 @@ import { normalizeText } from "@/services/naming/text-limits";
 import type { FeatureGuard } from "@/services/tiers/entitlement-service";
 import type { Stores } from "@/store/stores";
 import { type PhotoDetails, validatePhotoDetails } from "./photo-details";
-import { createFolderNameAllocator } from "./photo-queries";
+import { createFolderNameAllocator, requirePhoto } from "./photo-queries";
 
 export interface PhotoService {
   /** Makes each name unique. A photo whose folder has been deleted meanwhile goes to Unfiled. */
@@ -25,17 +25,13 @@ interface Dependencies extends Pick<Platform, "clock">, Pick<Stores, "folderStor
 }
 
 export function createPhotoService({ clock, folderStore, photoStore, entitlementService }: Dependencies): PhotoService {
-  function requirePhoto(photoId: string): Photo {
-    const photo = photoStore.getRecord(photoId);
-    if (!photo) {
-      throw new AppError("photos.errors.missing", `No photo has the id ${photoId}`);
-    }
-    return photo;
-  }
-
   function renamePhoto(photoId: string, name: string): string {
     throwIfError(validatePhotoName(name));
-    const allocateName = createFolderNameAllocator(photoStore.getState(), requirePhoto(photoId).folderId, [photoId]);
+    const allocateName = createFolderNameAllocator(
+      photoStore.getState(),
+      requirePhoto(photoStore.getState(), photoId).folderId,
+      [photoId],
+    );
     const displayName = allocateName(name);
     photoStore.updateRecord(photoId, { displayName });
     return displayName;
@@ -54,7 +50,7 @@ export function createPhotoService({ clock, folderStore, photoStore, entitlement
       return photos;
     },
     updateDetails(photoId, details) {
-      const photo = requirePhoto(photoId);
+      const photo = requirePhoto(photoStore.getState(), photoId);
       Object.values(validatePhotoDetails(details)).forEach(throwIfError);
       const { tags } = details;
       if (difference(tags, photo.tags).length > 0) {

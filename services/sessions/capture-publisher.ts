@@ -1,9 +1,8 @@
-import type { Photo } from "@/models/photo";
 import type { Platform } from "@/platform/platform";
-import { findMatchingAsset } from "@/services/import/asset-matching";
 import { getPhotoFileName } from "@/services/naming/file-names";
 import type { PhotoFileService } from "@/services/photos/photo-file-service";
 import { getPrivatePhotoFile } from "@/services/photos/photo-source";
+import { findUnrecordedAsset } from "@/services/photos/unrecorded-asset";
 import type { Stores } from "@/store/stores";
 
 export interface CapturePublisher {
@@ -28,16 +27,6 @@ export function createCapturePublisher({
   photoStore,
   photoFileService,
 }: Dependencies): CapturePublisher {
-  /** An earlier attempt may have created the asset without recording it. */
-  async function findUnrecordedAsset(photo: Photo): Promise<string | null> {
-    const assetId = await findMatchingAsset(photoLibrary, photo);
-    if (!assetId || photoStore.listRecords().some(({ assetUri }) => assetUri === assetId)) {
-      return null;
-    }
-    const sha256 = await cryptography.computeSha256(await photoLibrary.readAsset(assetId));
-    return sha256 === photo.sha256 ? assetId : null;
-  }
-
   async function publishCapture(photoId: string, isRetry: boolean): Promise<void> {
     const photo = photoStore.getRecord(photoId);
     if (photo?.storage === "private") {
@@ -45,7 +34,9 @@ export function createCapturePublisher({
       if (permission !== "granted" && permission !== "limited") {
         return;
       }
-      const existingAssetId = isRetry ? await findUnrecordedAsset(photo) : null;
+      const existingAssetId = isRetry
+        ? await findUnrecordedAsset({ cryptography, photoLibrary, photoStore }, photo)
+        : null;
       const assetUri =
         existingAssetId ??
         (await photoFileService.saveToLibrary(await photoFileService.readPhoto(photo), getPhotoFileName(photo)));

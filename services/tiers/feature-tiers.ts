@@ -22,3 +22,11 @@ export function isTierAtLeast(tier: Tier, minimumTier: Tier): boolean {
 export function hasFeature(tier: Tier, feature: Feature): boolean {
   return isTierAtLeast(tier, FEATURE_TIERS[feature]);
 }
+
+/** The cheapest tier that has `feature`, or the next tier up without one. */
+export function getRecommendedTier(currentTier: Tier, feature?: Feature): PaidTier {
+  if (feature) {
+    return FEATURE_TIERS[feature];
+  }
+  return currentTier === "free" ? "personal" : "pro";
+}

@@ -54,3 +54,7 @@ export function resolvePlan(entitlement: Entitlement, time: number): Plan {
 export function isOnTrial(plan: Plan): boolean {
   return plan.tier !== plan.paidTier;
 }
+
+export function canStartTrial(plan: Plan): boolean {
+  return plan.trialStatus === "unused" && plan.tier !== "pro";
+}

@@ -1,0 +1,90 @@
+import { readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
+import type { ExpoConfig } from "expo/config";
+import { withGradleProperties } from "expo/config-plugins";
+
+const BRAND_COLOR = "#0B7A75";
+const LOCALES_DIRECTORY = path.join(__dirname, "locales");
+const LANGUAGES = readdirSync(LOCALES_DIRECTORY)
+  .filter((name) => name.endsWith(".json"))
+  .map((name) => path.parse(name).name);
+
+function readPermissionTexts(language: string): Record<string, string> {
+  const texts = JSON.parse(readFileSync(path.join(LOCALES_DIRECTORY, `${language}.json`), "utf8")).systemPermissions;
+  return {
+    NSCameraUsageDescription: texts.camera,
+    NSPhotoLibraryUsageDescription: texts.photoLibrary,
+    NSPhotoLibraryAddUsageDescription: texts.photoLibrary,
+    NSLocationWhenInUseUsageDescription: texts.location,
+    NSFaceIDUsageDescription: texts.faceId,
+  };
+}
+
+function toNativeLocale(language: string): string {
+  return language === "zh" ? "zh-Hans" : language;
+}
+
+/** Android caps AsyncStorage at 6 MB by default. */
+function withLargerAsyncStorage(config: ExpoConfig): ExpoConfig {
+  const key = "AsyncStorage_db_size_in_MB";
+  return withGradleProperties(config, (gradleConfig) => {
+    const otherItems = gradleConfig.modResults.filter((item) => item.type !== "property" || item.key !== key);
+    return { ...gradleConfig, modResults: [...otherItems, { type: "property", key, value: "256" }] };
+  });
+}
+
+export default withLargerAsyncStorage({
+  name: "ShotDocket",
+  slug: "shotdocket",
+  scheme: "shotdocket",
+  version: "1.0.0",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  primaryColor: BRAND_COLOR,
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [toNativeLocale(language), { ios: readPermissionTexts(language) }]),
+  ),
+  ios: {
+    bundleIdentifier: "app.shotdocket",
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      ...readPermissionTexts("en"),
+      CFBundleAllowMixedLocalizations: true,
+      RCTAsyncStorageExcludeFromBackup: false,
+    },
+  },
+  android: {
+    package: "app.shotdocket",
+    adaptiveIcon: {
+      foregroundImage: "./assets/icon-foreground.png",
+      monochromeImage: "./assets/icon-foreground.png",
+      backgroundColor: BRAND_COLOR,
+    },
+    // Added by the template or by a library's manifest, but unused.
+    blockedPermissions: ["RECORD_AUDIO", "READ_MEDIA_AUDIO", "READ_MEDIA_VIDEO", "SYSTEM_ALERT_WINDOW"].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  plugins: [
+    "expo-router",
+    "expo-secure-store",
+    "expo-local-authentication",
+    ["expo-splash-screen", { image: "./assets/icon-foreground.png", imageWidth: 240, backgroundColor: BRAND_COLOR }],
+    ["expo-camera", { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
+    ["expo-image-picker", { microphonePermission: false }],
+    // Without the media location permission, Android zeroes the GPS bytes on read, which changes the hash.
+    [
+      "expo-media-library",
+      { granularPermissions: ["photo"], isAccessMediaLocationEnabled: true, preventAutomaticLimitedAccessAlert: true },
+    ],
+    [
+      "expo-location",
+      { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false, motionUsagePermission: false },
+    ],
+    // The RTL options are omitted: on iOS they reset the in-app language's direction at each launch.
+    ["expo-localization", { supportedLocales: LANGUAGES.map(toNativeLocale) }],
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+});

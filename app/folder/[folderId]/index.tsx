@@ -1,0 +1,1 @@
+export { FolderScreen as default } from "@/components/folders/folder-screen";

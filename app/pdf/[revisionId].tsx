@@ -1,0 +1,1 @@
+export { PdfScreen as default } from "@/components/reports/preview/pdf-screen";

@@ -1,0 +1,1 @@
+export { EditPhotoScreen as default } from "@/components/photos/edit-photo-screen";

@@ -1,0 +1,57 @@
+import { router, useIsFocused } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { PhotoGrid } from "@/components/photos/photo-grid";
+import { EmptyState } from "@/components/ui/empty-state";
+import { SectionLabel } from "@/components/ui/section";
+import { TabScreen, useTabBarLayout } from "@/components/ui/tab-screen";
+import { TextField } from "@/components/ui/text-field";
+import { useFolders } from "@/hooks/use-folders";
+import { useStores } from "@/lib/app-context";
+import { buildSearchIndex, searchPhotos } from "@/services/search/photo-search";
+
+export function SearchScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { contentInset } = useTabBarLayout();
+  const [query, setQuery] = useState("");
+  const hasQuery = query.trim() !== "";
+  const folders = useFolders();
+  const photos = useStore(useStores().photoStore);
+  // Built before the first keystroke, but not for each change that happens while the tab is idle.
+  const index = useIsFocused() || hasQuery ? buildSearchIndex(photos) : [];
+  const results = searchPhotos(index, folders, query);
+
+  return (
+    <TabScreen title={t("search.title")} subtitle={t("search.subtitle")}>
+      <View className="gap-3 px-4 pb-2">
+        <TextField
+          isLabelHidden
+          role="searchbox"
+          label={t("search.title")}
+          placeholder={t("search.placeholder")}
+          value={query}
+          autoCapitalize="none"
+          autoCorrect={false}
+          clearButtonMode="while-editing"
+          returnKeyType="search"
+          onChangeText={setQuery}
+        />
+        {results.length > 0 && <SectionLabel text={t("common.photoCount", { count: results.length })} />}
+      </View>
+      <PhotoGrid
+        photos={results}
+        bottomInset={contentInset}
+        emptyState={
+          <EmptyState
+            icon="search-outline"
+            title={hasQuery ? t("search.noMatches") : t("search.prompt")}
+            message={t("search.hint")}
+          />
+        }
+        onPress={(photo) => router.navigate(`/photo/${photo.id}`)}
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,10 @@
+import { router } from "expo-router";
+
+/** A screen that a link opened may have no history. */
+export function goBack(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace("/");
+  }
+}

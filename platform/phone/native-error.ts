@@ -1,0 +1,4 @@
+/** Expo derives `code` from the native exception's class name. */
+export function hasNativeErrorCode(error: unknown, code: string): boolean {
+  return error instanceof Error && "code" in error && error.code === code;
+}

@@ -1,0 +1,56 @@
+import "@/theme.css";
+import { registerRootComponent } from "expo";
+import { ExpoRoot } from "expo-router";
+import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-screen";
+import { type ReactNode, useEffect, useState } from "react";
+import { LaunchErrorScreen } from "@/components/shell/launch-error-screen";
+import { AppContext, type AppDependencies } from "@/lib/app-context";
+import { launchApp } from "@/lib/launch-app";
+import type { Platform } from "@/platform/platform";
+import type { PlatformViews } from "@/platform/platform-views";
+import { runInBackground } from "@/utils/run-in-background";
+
+export interface AppEnvironment {
+  platform: Platform;
+  views: PlatformViews;
+  /** Rendered above the routes, with access to the stores and services. */
+  overlay?: ReactNode;
+}
+
+type LaunchState = { dependencies: AppDependencies; overlay: ReactNode } | { error: unknown } | null;
+
+const routeContext = require.context("./app", true, /\.tsx$/);
+
+function Root({ loadEnvironment }: { loadEnvironment: () => Promise<AppEnvironment> }): ReactNode {
+  const [state, setState] = useState<LaunchState>(null);
+
+  useEffect(() => {
+    if (state) {
+      hideSplashScreen();
+      return;
+    }
+    loadEnvironment()
+      .then(async ({ platform, views, overlay }) =>
+        setState({ dependencies: await launchApp(platform, views), overlay }),
+      )
+      .catch((error: unknown) => setState({ error }));
+  }, [loadEnvironment, state]);
+
+  if (!state) {
+    return null;
+  }
+  if ("error" in state) {
+    return <LaunchErrorScreen error={state.error} retry={() => setState(null)} />;
+  }
+  return (
+    <AppContext value={state.dependencies}>
+      <ExpoRoot context={routeContext} />
+      {state.overlay}
+    </AppContext>
+  );
+}
+
+export function registerApp(loadEnvironment: () => Promise<AppEnvironment>): void {
+  runInBackground("preventAutoHideAsync", preventAutoHideAsync());
+  registerRootComponent(() => <Root loadEnvironment={loadEnvironment} />);
+}

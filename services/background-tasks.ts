@@ -1,0 +1,33 @@
+import type { AppLifecycle } from "@/platform/app-lifecycle";
+import { runInBackground } from "@/utils/run-in-background";
+import { scheduleAutomaticCleaning } from "./cache/automatic-cleaning";
+import type { Services } from "./services";
+
+/** Finishes or rolls back whatever a killed process left half done. */
+export async function recoverInterruptedWork(services: Services): Promise<void> {
+  await Promise.all([
+    services.vaultMoveIn.recoverMoves(),
+    services.vaultMoveOut.recoverMoves(),
+    services.captureService.recoverCaptures(),
+  ]);
+}
+
+/** Returns the function that stops them. */
+export function startBackgroundTasks(services: Services, appLifecycle: AppLifecycle): () => void {
+  runInBackground("recoverInterruptedWork", recoverInterruptedWork(services));
+  const stopFunctions = [
+    services.entitlementService.startMonitoring(),
+    services.stampQueue.startQueue(),
+    scheduleAutomaticCleaning(services.cacheCleaner, services.tempFileService),
+    appLifecycle.subscribe((state) => {
+      if (state === "active") {
+        // The user may have just granted the library permission or freed some space.
+        runInBackground("recoverCaptures", services.captureService.recoverCaptures());
+      } else {
+        // The app's own biometric and delete prompts appear only while the vault is already locked.
+        services.vaultLock.lockVault();
+      }
+    }),
+  ];
+  return () => stopFunctions.forEach((stop) => stop());
+}

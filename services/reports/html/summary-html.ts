@@ -1,0 +1,41 @@
+import { normalizeText } from "@/services/naming/text-limits";
+import type { ReportDocument } from "@/services/reports/layout/report-document";
+import { getPhotoSlots } from "@/services/reports/layout/report-pages";
+import { buildHtml, type Html } from "@/utils/html";
+
+export function getDocumentTitle({ report, locale }: ReportDocument): string {
+  return normalizeText(report.title) || locale.labels.photoReport;
+}
+
+function renderLetterhead({ name, contact, logoUri }: ReportDocument["business"]): Html | null {
+  if (!name && !contact && !logoUri) {
+    return null;
+  }
+  return buildHtml`<div class="letterhead">
+    ${logoUri && buildHtml`<img src="${logoUri}" alt="">`}
+    <div><strong class="aligned" dir="auto">${name}</strong><p class="text muted aligned" dir="auto">${contact}</p></div>
+  </div>`;
+}
+
+function renderDetail(label: string, value: string, direction: "auto" | "ltr" = "auto"): Html | null {
+  const text = normalizeText(value);
+  return text ? buildHtml`<div><dt>${label}</dt><dd class="text aligned" dir="${direction}">${text}</dd></div>` : null;
+}
+
+/** The letterhead, title, job details and description, on the cover or at the top of the first page. */
+export function renderSummary(document: ReportDocument): Html {
+  const { report, locale, pages } = document;
+  const description = normalizeText(report.description);
+  return buildHtml`<div class="summary">
+    ${renderLetterhead(document.business)}
+    <h1 class="aligned"><bdi>${getDocumentTitle(document)}</bdi></h1>
+    <dl>
+      ${renderDetail(locale.labels.reference, report.referenceNumber, "ltr")}
+      ${renderDetail(locale.labels.client, report.client)}
+      ${renderDetail(locale.labels.address, report.address)}
+      ${report.jobDate && renderDetail(locale.labels.jobDate, locale.formatDate(report.jobDate))}
+      ${renderDetail(locale.labels.photos, String(pages.flatMap(getPhotoSlots).length))}
+    </dl>
+    ${description && buildHtml`<p class="text description" dir="auto">${description}</p>`}
+  </div>`;
+}

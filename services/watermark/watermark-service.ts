@@ -1,0 +1,110 @@
+import { AppError, throwIfError } from "@/models/app-error";
+import type { Photo } from "@/models/photo";
+import { WATERMARK_TEXT_LIMIT, type WatermarkPreset, watermarkPresetSchema } from "@/models/watermark";
+import { toDocumentRef } from "@/platform/file-system";
+import type { Platform } from "@/platform/platform";
+import type { CoreServices } from "@/services/core-services";
+import { isUprightJpeg, readImageMetadata } from "@/services/imaging/image-metadata";
+import { validatePixelCount } from "@/services/imaging/image-renderer";
+import { composeJpeg } from "@/services/imaging/skia-image";
+import { writeCaptureMetadata } from "@/services/metadata/jpeg/write-capture-metadata";
+import { createFileName } from "@/services/naming/file-names";
+import { validateText } from "@/services/naming/text-limits";
+import { type BatchResult, runBatch } from "@/services/photos/run-batch";
+import type { Stores } from "@/store/stores";
+import type { JobOptions } from "@/utils/job";
+import { createLogoWatermark, createTextWatermark, type DrawWatermark } from "./draw-watermark";
+
+export const WATERMARK_JPEG_QUALITY = 0.92;
+
+export interface WatermarkService {
+  /** Draws on the upright image `imageBytes` with the code that draws the copies. */
+  renderPreview(imageBytes: Uint8Array, preset: WatermarkPreset): Promise<Uint8Array>;
+  /** Adds a copy of each photo to its folder and remembers `preset`. */
+  watermarkPhotos(
+    photoIds: readonly string[],
+    preset: WatermarkPreset,
+    getCopyName: (photoName: string) => string,
+    options?: JobOptions,
+  ): Promise<BatchResult>;
+}
+
+type Dependencies = Pick<Platform, "cryptography" | "fileSystem" | "graphics"> &
+  Pick<Stores, "photoStore" | "watermarkPresetStore"> &
+  Pick<CoreServices, "entitlementService" | "photoFileService" | "photoService">;
+
+export function validatePreset(preset: WatermarkPreset): AppError | null {
+  if (!(preset.kind === "logo" ? preset.logoUri : preset.text?.trim())) {
+    return new AppError("watermark.errors.empty", `preset has no ${preset.kind}`);
+  }
+  return validateText(preset.text ?? "", WATERMARK_TEXT_LIMIT);
+}
+
+export function createWatermarkService({
+  cryptography,
+  fileSystem,
+  graphics,
+  photoStore,
+  watermarkPresetStore,
+  entitlementService,
+  photoFileService,
+  photoService,
+}: Dependencies): WatermarkService {
+  async function loadWatermark(preset: WatermarkPreset): Promise<DrawWatermark> {
+    entitlementService.assertFeatureAccess("watermark");
+    throwIfError(validatePreset(watermarkPresetSchema.parse(preset)));
+    const skia = await graphics.loadSkia();
+    return preset.kind === "logo" && preset.logoUri
+      ? createLogoWatermark(skia, await fileSystem.readFile(toDocumentRef(preset.logoUri)), preset)
+      : createTextWatermark(skia, await graphics.loadTextEngine(), preset);
+  }
+
+  /** Skia cannot decode HEIC and may ignore the EXIF orientation, so only an upright JPEG skips the resizer. */
+  async function readUprightImage(photo: Photo): Promise<Uint8Array> {
+    throwIfError(validatePixelCount(photo));
+    const bytes = await photoFileService.readPhoto(photo);
+    return isUprightJpeg(bytes)
+      ? bytes
+      : (await photoFileService.renderPhoto(photo, { bounds: null, quality: 0.97 })).bytes;
+  }
+
+  async function createCopy(photo: Photo, drawWatermark: DrawWatermark, displayName: string): Promise<void> {
+    const jpeg = composeJpeg(
+      await graphics.loadSkia(),
+      await readUprightImage(photo),
+      WATERMARK_JPEG_QUALITY,
+      drawWatermark,
+    );
+    // A watermarked copy is made for publication, so it carries no position.
+    const bytes = writeCaptureMetadata(jpeg, { takenAt: photo.takenAt, lat: null, lon: null });
+    const originalName = createFileName(displayName, "jpg");
+    const assetUri = await photoFileService.saveToLibrary(bytes, originalName);
+    photoService.addPhotos(photo.folderId, [
+      {
+        ...readImageMetadata(bytes),
+        id: cryptography.createUuid(),
+        storage: "library",
+        assetUri,
+        displayName,
+        originalName,
+        caption: photo.caption,
+        sourcePhotoId: photo.id,
+      },
+    ]);
+  }
+
+  return {
+    renderPreview: async (imageBytes, preset) =>
+      composeJpeg(await graphics.loadSkia(), imageBytes, WATERMARK_JPEG_QUALITY, await loadWatermark(preset)),
+    async watermarkPhotos(photoIds, preset, getCopyName, options = {}) {
+      const drawWatermark = await loadWatermark(preset);
+      watermarkPresetStore.updateState(preset);
+      return runBatch(
+        photoStore.getRecords(photoIds),
+        (photo) => photo.displayName,
+        options,
+        (photo) => createCopy(photo, drawWatermark, getCopyName(photo.displayName)),
+      );
+    },
+  };
+}

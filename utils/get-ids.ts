@@ -1,0 +1,3 @@
+export function getIds(records: readonly { id: string }[]): string[] {
+  return records.map((record) => record.id);
+}

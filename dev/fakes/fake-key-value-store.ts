@@ -1,0 +1,25 @@
+import type { KeyValueStore } from "@/platform/key-value-store";
+import type { Controls } from "./controls";
+import type { DeviceStorage } from "./device-storage";
+
+const MAX_VALUE_BYTES = 2_000_000;
+
+export function createFakeKeyValueStore(storage: DeviceStorage, controls: Controls): KeyValueStore {
+  const table = storage.openTable<string>("keyValues");
+  return {
+    readEntries: async (keyPrefix) => [...(await table.readAll())].filter(([key]) => key.startsWith(keyPrefix)),
+    async writeEntries(entries) {
+      // One write for each key, because iOS is not atomic across keys.
+      for (const [key, value] of entries) {
+        if (
+          controls.getState().keyValueWriteMode === "fail" ||
+          new TextEncoder().encode(value).length > MAX_VALUE_BYTES
+        ) {
+          throw new Error(`Writing ${value.length} characters to key ${key} failed`);
+        }
+        await table.writeValues([[key, value]]);
+      }
+    },
+    deleteEntries: (keys) => table.writeValues(keys.map((key) => [key, undefined])),
+  };
+}

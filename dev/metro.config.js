@@ -1,0 +1,9 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+const { withUniwindConfig } = require("uniwind/metro");
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.join(__dirname, "..")];
+
+// Uniwind resolves this path from the working directory, which the npm scripts set to the repository root.
+module.exports = withUniwindConfig(config, { cssEntryFile: "./theme.css" });

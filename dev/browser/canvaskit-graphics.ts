@@ -1,6 +1,6 @@
 import { once } from "lodash-es";
-import { CANVASKIT_FONTS } from "@/dev/fonts";
-import type { Graphics, SkiaApi, TextEngine } from "@/platform/graphics";
+import { createCanvasKitTextEngine } from "@/dev/canvaskit-text-engine";
+import type { Graphics, SkiaApi } from "@/platform/graphics";
 import { fetchFromPrintService, getPrintServiceUrl } from "./print-service-client";
 
 declare function CanvasKitInit(): Promise<unknown>;
@@ -20,21 +20,8 @@ const loadSkia = once(async (): Promise<SkiaApi> => {
   return (await import("@shopify/react-native-skia")).Skia;
 });
 
-const loadTextEngine = once(async (): Promise<TextEngine> => {
-  const skia = await loadSkia();
-  const fontProvider = skia.TypefaceFontProvider.Make();
-  for (const fontPath of CANVASKIT_FONTS) {
-    const typeface = skia.Typeface.MakeFreeTypeFaceFromData(
-      skia.Data.fromBytes(await fetchFromPrintService(`/fonts/${fontPath}`)),
-    );
-    if (typeface) {
-      fontProvider.registerFont(typeface, fontPath);
-    }
-  }
-  return {
-    fontFamilies: CANVASKIT_FONTS,
-    createParagraphBuilder: (style) => skia.ParagraphBuilder.Make(style, fontProvider),
-  };
-});
+const loadTextEngine = once(async () =>
+  createCanvasKitTextEngine(await loadSkia(), (fontPath) => fetchFromPrintService(`/fonts/${fontPath}`)),
+);
 
 export const canvasKitGraphics: Graphics = { loadSkia, loadTextEngine };

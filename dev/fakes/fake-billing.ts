@@ -1,9 +1,9 @@
 import { millisecondsInDay } from "date-fns/constants";
-import type { Entitlement, Tier } from "@/models/entitlement";
+import { type Entitlement, FREE_ENTITLEMENT, type Tier } from "@/models/entitlement";
 import type { Billing, Offer } from "@/platform/billing";
 import { isTierAtLeast } from "@/services/tiers/feature-tiers";
 import { TRIAL_DAYS } from "@/services/tiers/plan";
-import { type Controls, waitWhileHanging } from "./controls";
+import { type Controls, type ControlState, waitWhileHanging } from "./controls";
 import { getTrueTime } from "./fake-clock";
 
 const PERIOD_DAYS = 30;
@@ -86,4 +86,9 @@ export function createFakeBilling(controls: Controls): Billing {
         : entitlement;
     },
   };
+}
+
+/** The controls of a store account that has `tier`. */
+export function createTierControls(tier: Tier): Pick<ControlState, "storeEntitlement"> {
+  return { storeEntitlement: { ...FREE_ENTITLEMENT, ...createSubscription(tier, Date.now()) } };
 }

@@ -17,6 +17,11 @@
         display: flex;
         flex-direction: column;
       }
+      /* A multiline field grows with its text on a phone. */
+      #root textarea {
+        field-sizing: content;
+        resize: none;
+      }
       @media (min-width: 520px) {
         body {
           display: grid;

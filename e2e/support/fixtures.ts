@@ -1,5 +1,5 @@
 import { test as base, expect } from "@playwright/test";
-import { AppDriver } from "./app-driver";
+import { AppDriver } from "@/dev/automation/app-driver";
 
 function isLoopback(url) {
   const { protocol, hostname } = new URL(url);

@@ -1,6 +1,7 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { usePlatform, useServices } from "@/lib/app-context";
+import { useStore } from "zustand";
+import { usePlatform, useServices, useStores } from "@/lib/app-context";
 import { showToast } from "@/lib/toast";
 import type { CacheKind } from "@/models/cache";
 import type { DiskSpace } from "@/platform/file-system";
@@ -18,16 +19,20 @@ export function useCacheUsage(): {
   const { fileSystem, haptics } = usePlatform();
   const { cacheCleaner } = useServices();
   const runJob = useJobRunner();
-  // Without gcTime 0, a visit would first show the previous visit's figures.
+  const lastResult = useStore(useStores().cacheStore, (state) => state.lastResult);
   const usageQuery = useQuery({
-    queryKey: ["cache-usage"],
+    // Every result, including an automatic one, starts a new measurement.
+    queryKey: ["cache-usage", lastResult],
     queryFn: async () => ({ ...(await cacheCleaner.measureCache()), ...(await fileSystem.getDiskSpace()) }),
+    placeholderData: keepPreviousData,
+    // Otherwise a visit would first show the previous visit's figures.
     gcTime: 0,
   });
 
   const clearCache = useAction(async (kinds: readonly CacheKind[]) => {
-    const { freed } = await runJob(t("cache.clearing"), (options) => cacheCleaner.clearCache(kinds, options));
-    await usageQuery.refetch();
+    const { freed } = await runJob(t("cache.clearing"), (options) =>
+      cacheCleaner.clearCache(kinds, { ...options, usage: usageQuery.data }),
+    );
     haptics.playFeedback("success");
     showToast(t("cache.freedToast", { size: formatBytes(freed.bytes) }));
   });

@@ -11,7 +11,6 @@ export interface FileInfo {
 
 export interface DirectoryEntry {
   name: string;
-  /** Also true for a symbolic link to a directory: Android does not tell them apart. */
   isDirectory: boolean;
 }
 
@@ -24,7 +23,7 @@ export interface DiskSpace {
 export interface FileSystem {
   /** Null if there is no such file. */
   getFileInfo(file: FileRef): Promise<FileInfo | null>;
-  /** Empty if there is no such directory. */
+  /** Empty if there is no such directory. It omits symbolic links to directories elsewhere. */
   listDirectory(directory: FileRef): Promise<DirectoryEntry[]>;
   readFile(file: FileRef): Promise<Uint8Array>;
   readFileRange(file: FileRef, offset: number, length: number): Promise<Uint8Array>;
@@ -34,7 +33,7 @@ export interface FileSystem {
   copyFile(source: FileRef, destination: FileRef): Promise<void>;
   /** Atomic. Rejects if `destination` exists. */
   moveFile(source: FileRef, destination: FileRef): Promise<void>;
-  /** Does nothing if there is no such file. */
+  /** Takes effect synchronously. Does nothing if there is no such file. */
   deleteFile(file: FileRef): Promise<void>;
   /** Does nothing unless `directory` exists and is empty. */
   deleteEmptyDirectory(directory: FileRef): Promise<void>;

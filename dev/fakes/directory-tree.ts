@@ -24,14 +24,17 @@ export function createDirectoryTree(): DirectoryTree {
     }
   }
 
+  function removeEntry(path: string): void {
+    const { parentPath, name } = splitPath(path);
+    directories.get(path)?.forEach((entry) => removeEntry(`${path}/${entry.name}`));
+    directories.get(parentPath)?.delete(name);
+    directories.delete(path);
+  }
+
   return {
     addEntry,
+    removeEntry,
     listEntries: (path) => [...(directories.get(path)?.values() ?? [])],
     isEmptyDirectory: (path) => directories.get(path)?.size === 0,
-    removeEntry(path) {
-      const { parentPath, name } = splitPath(path);
-      directories.get(parentPath)?.delete(name);
-      directories.delete(path);
-    },
   };
 }

@@ -134,6 +134,7 @@ export async function createFakeFileSystem(storage: DeviceStorage, controls: Con
       return { totalBytes, freeBytes: Math.max(0, totalBytes - usedBytes) };
     },
     async purgeCache() {
+      tree.removeEntry("cache");
       await Promise.all(
         [...files.keys()].filter((key) => key.startsWith("cache/")).map((key) => replaceFile(key, undefined)),
       );

@@ -1,6 +1,7 @@
-import { Directory, type File, FileMode, Paths } from "expo-file-system";
+import { type File, FileMode, Paths } from "expo-file-system";
 import type { FileRef, FileSystem } from "@/platform/file-system";
 import { toExpoDirectory, toExpoFile } from "./file-uris";
+import { listDirectory } from "./list-directory";
 
 function prepareDestination(destination: FileRef): File {
   const file = toExpoFile(destination);
@@ -13,12 +14,7 @@ export const fileSystem: FileSystem = {
     const file = toExpoFile(fileRef);
     return file.exists ? { bytes: file.size, modifiedAt: file.lastModified ?? 0 } : null;
   },
-  async listDirectory(directoryRef) {
-    const directory = toExpoDirectory(directoryRef);
-    return directory.exists
-      ? directory.list().map((entry) => ({ name: entry.name, isDirectory: entry instanceof Directory }))
-      : [];
-  },
+  listDirectory: async (directory) => listDirectory(toExpoDirectory(directory)),
   readFile: async (file) => toExpoFile(file).bytes(),
   async readFileRange(file, offset, length) {
     const handle = toExpoFile(file).open(FileMode.ReadOnly);
@@ -41,6 +37,7 @@ export const fileSystem: FileSystem = {
   },
   async deleteEmptyDirectory(directoryRef) {
     const directory = toExpoDirectory(directoryRef);
+    // delete() is recursive and follows links on Android, so the check must be synchronous and include links.
     if (directory.exists && directory.list().length === 0) {
       directory.delete();
     }

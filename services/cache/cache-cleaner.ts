@@ -1,4 +1,4 @@
-import { noop, partition, uniq } from "lodash-es";
+import { noop, partition } from "lodash-es";
 import pLimit from "p-limit";
 import { CACHE_KINDS, type CacheKind, type ClearResult } from "@/models/cache";
 import type { Clock } from "@/platform/clock";
@@ -10,10 +10,15 @@ import { type CacheUsage, sumFiles, summarizeCache } from "./cache-usage";
 import { selectFilesToEvict } from "./eviction-policy";
 import { type CacheFile, type CacheScan, scanCache } from "./scan-cache";
 
+interface ClearOptions extends JobOptions {
+  /** The measurement that the user has just seen. Its files are not measured a second time. */
+  usage?: CacheUsage;
+}
+
 export interface CacheCleaner {
   measureCache(): Promise<CacheUsage>;
   /** Aborting stops the deletion and still reports what was freed. */
-  clearCache(kinds: readonly CacheKind[], options?: JobOptions): Promise<ClearResult>;
+  clearCache(kinds: readonly CacheKind[], options?: ClearOptions): Promise<ClearResult>;
   /** Applies the age and size limits. */
   enforceLimits(): Promise<void>;
 }
@@ -24,22 +29,19 @@ interface Dependencies extends Pick<Stores, "cacheStore"> {
   isLeased: (path: string) => boolean;
 }
 
-type DeletionOutcome = Pick<ClearResult, "freed" | "inUse" | "failed" | "wasCancelled">;
-
 export function createCacheCleaner({ cacheDirectory, cacheStore, clock, isLeased }: Dependencies): CacheCleaner {
   const runSerially = pLimit(1);
 
+  /** Ignores rejections: the scan that follows shows what is still on disk. */
   async function deleteFiles(
-    scan: CacheScan,
     files: CacheFile[],
     { signal, onProgress }: JobOptions,
-  ): Promise<DeletionOutcome> {
+  ): Promise<{ attemptedFiles: CacheFile[]; leasedFiles: CacheFile[] }> {
     const yieldIfSliceElapsed = createTimeSlicer();
     const [thumbnails, otherFiles] = partition(files, (file) => file.kind === "thumbnails");
     const leasedFiles: CacheFile[] = [];
     let attemptedFiles: CacheFile[] = [];
 
-    // Rejections are ignored throughout: the second scan shows what is still on disk.
     if (thumbnails.length > 0 && !signal?.aborted) {
       await cacheDirectory.clearThumbnails().catch(noop);
       attemptedFiles = thumbnails;
@@ -58,37 +60,53 @@ export function createCacheCleaner({ cacheDirectory, cacheStore, clock, isLeased
       onProgress?.({ completedCount: attemptedFiles.length + leasedFiles.length, totalCount: files.length });
       await yieldIfSliceElapsed();
     }
-    for (const path of scan.jobDirectoryPaths) {
-      if (!signal?.aborted && !isLeased(path)) {
+    return { attemptedFiles, leasedFiles };
+  }
+
+  async function deleteEmptyDirectories(scan: CacheScan, kinds: CacheKind[], { signal }: JobOptions): Promise<void> {
+    const yieldIfSliceElapsed = createTimeSlicer();
+    for (const { path, kind } of scan.subdirectories) {
+      // The image library manages its own directories.
+      if (kind !== "thumbnails" && kinds.includes(kind) && !signal?.aborted && !isLeased(path)) {
         await cacheDirectory.deleteEmptyDirectory(path).catch(noop);
         await yieldIfSliceElapsed();
       }
     }
+  }
 
+  async function clearFiles(
+    scan: CacheScan,
+    files: CacheFile[],
+    request: Pick<ClearResult, "kinds" | "isAutomatic">,
+    options: JobOptions,
+  ): Promise<ClearResult> {
+    const { attemptedFiles, leasedFiles } = await deleteFiles(files, options);
+    await deleteEmptyDirectories(scan, request.kinds, options);
+
+    // Forgetting the attempted files makes the second scan measure those that remain.
+    attemptedFiles.forEach((file) => scan.filesByPath.delete(file.path));
+    const remainingFiles = (await scanCache(cacheDirectory, isLeased, scan.filesByPath)).filesByPath;
     // A file that was deleted and has already been regenerated has a new modification time.
-    const remainingTimes = new Map((await scanCache(cacheDirectory)).files.map((file) => [file.path, file.modifiedAt]));
     const [failedFiles, freedFiles] = partition(
       attemptedFiles,
-      (file) => remainingTimes.get(file.path) === file.modifiedAt,
+      (file) => remainingFiles.get(file.path)?.modifiedAt === file.modifiedAt,
     );
-    return {
+    const lastResult = {
+      ...request,
       freed: sumFiles(freedFiles),
       inUse: sumFiles(leasedFiles),
       failed: sumFiles(failedFiles),
       wasCancelled: attemptedFiles.length + leasedFiles.length < files.length,
+      finishedAt: new Date(clock.getCurrentTime()).toISOString(),
     };
-  }
-
-  function recordResult(result: Omit<ClearResult, "finishedAt">): ClearResult {
-    const lastResult = { ...result, finishedAt: new Date(clock.getCurrentTime()).toISOString() };
     cacheStore.updateState({ lastResult });
     return lastResult;
   }
 
-  async function clearCache(kinds: readonly CacheKind[], options: JobOptions): Promise<ClearResult> {
-    const scan = await scanCache(cacheDirectory);
-    const files = scan.files.filter((file) => file.kind !== "system" && kinds.includes(file.kind));
-    return recordResult({ ...(await deleteFiles(scan, files, options)), kinds: [...kinds], isAutomatic: false });
+  async function clearCache(kinds: readonly CacheKind[], options: ClearOptions): Promise<ClearResult> {
+    const scan = await scanCache(cacheDirectory, isLeased, options.usage?.filesByPath);
+    const files = [...scan.filesByPath.values()].filter((file) => file.kind !== "system" && kinds.includes(file.kind));
+    return clearFiles(scan, files, { kinds: [...kinds], isAutomatic: false }, options);
   }
 
   async function enforceLimits(): Promise<void> {
@@ -96,18 +114,17 @@ export function createCacheCleaner({ cacheDirectory, cacheStore, clock, isLeased
     if (limits.maxAgeDays === null && limits.maxBytes === null) {
       return;
     }
-    const scan = await scanCache(cacheDirectory);
-    const knownFiles = scan.files.filter((file) => file.kind !== "system");
-    const files = selectFilesToEvict(knownFiles, limits, clock.getCurrentTime(), isLeased);
+    const scan = await scanCache(cacheDirectory, isLeased);
+    const appFiles = [...scan.filesByPath.values()].filter((file) => file.kind !== "system");
+    const files = selectFilesToEvict(appFiles, limits, clock.getCurrentTime());
     if (files.length > 0) {
-      const evictedKinds = uniq(files.map((file) => file.kind));
-      const kinds = CACHE_KINDS.filter((kind) => evictedKinds.includes(kind));
-      recordResult({ ...(await deleteFiles(scan, files, {})), kinds, isAutomatic: true });
+      const kinds = CACHE_KINDS.filter((kind) => files.some((file) => file.kind === kind));
+      await clearFiles(scan, files, { kinds, isAutomatic: true }, {});
     }
   }
 
   return {
-    measureCache: async () => summarizeCache((await scanCache(cacheDirectory)).files, clock.getCurrentTime()),
+    measureCache: async () => summarizeCache(await scanCache(cacheDirectory, isLeased), clock.getCurrentTime()),
     clearCache: (kinds, options = {}) => runSerially(() => clearCache(kinds, options)),
     enforceLimits: () => runSerially(enforceLimits),
   };

@@ -24,10 +24,10 @@ export function createCacheDirectory({
 }: Pick<Platform, "fileSystem" | "thumbnailCache">): CacheDirectory {
   return {
     thumbnailDirectoryPath: thumbnailCache.directoryPath,
-    listDirectory: (path) => fileSystem.listDirectory(resolveCachePath(path)),
-    getFileInfo: (path) => fileSystem.getFileInfo(resolveCachePath(path)),
-    deleteFile: (path) => fileSystem.deleteFile(resolveCachePath(path)),
-    deleteEmptyDirectory: (path) => fileSystem.deleteEmptyDirectory(resolveCachePath(path)),
+    listDirectory: async (path) => fileSystem.listDirectory(resolveCachePath(path)),
+    getFileInfo: async (path) => fileSystem.getFileInfo(resolveCachePath(path)),
+    deleteFile: async (path) => fileSystem.deleteFile(resolveCachePath(path)),
+    deleteEmptyDirectory: async (path) => fileSystem.deleteEmptyDirectory(resolveCachePath(path)),
     clearThumbnails: () => thumbnailCache.clearThumbnails(),
   };
 }

@@ -1,6 +1,6 @@
-import { sumBy } from "lodash-es";
+import { groupBy, sumBy } from "lodash-es";
 import { CACHE_KINDS, type CacheKind, type FileTotals } from "@/models/cache";
-import type { CacheFile } from "./scan-cache";
+import type { CacheFile, CacheScan } from "./scan-cache";
 
 const LARGEST_FILE_COUNT = 5;
 
@@ -9,7 +9,7 @@ export interface KindUsage extends FileTotals {
   largestFiles: CacheFile[];
 }
 
-export interface CacheUsage {
+export interface CacheUsage extends Pick<CacheScan, "filesByPath"> {
   measuredAt: number;
   /** The sum of `kinds`. */
   total: FileTotals;
@@ -34,15 +34,17 @@ function findLargestFiles(files: readonly CacheFile[]): CacheFile[] {
   return largestFiles;
 }
 
-export function summarizeCache(files: readonly CacheFile[], measuredAt: number): CacheUsage {
+export function summarizeCache({ filesByPath }: CacheScan, measuredAt: number): CacheUsage {
+  const filesByKind = groupBy([...filesByPath.values()], (file) => file.kind);
   const kinds = CACHE_KINDS.map((kind) => {
-    const kindFiles = files.filter((file) => file.kind === kind);
+    const kindFiles = filesByKind[kind] ?? [];
     return { kind, ...sumFiles(kindFiles), largestFiles: findLargestFiles(kindFiles) };
   });
   return {
+    filesByPath,
     measuredAt,
     total: { fileCount: sumBy(kinds, "fileCount"), bytes: sumBy(kinds, "bytes") },
     kinds,
-    system: sumFiles(files.filter((file) => file.kind === "system")),
+    system: sumFiles(filesByKind.system ?? []),
   };
 }

@@ -1,11 +1,9 @@
 import type { CacheKind } from "@/models/cache";
 import type { FileInfo } from "@/platform/file-system";
-import { isJobDirectoryName, listKnownDirectories } from "@/services/temp-files/cache-layout";
+import { getKindsByDirectory } from "@/services/temp-files/cache-layout";
 import { createTimeSlicer } from "@/utils/time-slicing";
 import type { CacheDirectory } from "./cache-directory";
 
-/** Bounds the walk of the system's directories, where a link could form a cycle. */
-const MAX_DEPTH = 10;
 /** The index that Android's image library keeps beside its thumbnails and recreates at once. */
 const THUMBNAIL_INDEX_FILE_NAME = "journal";
 
@@ -13,52 +11,56 @@ export interface CacheFile extends FileInfo {
   path: string;
   /** "system" marks a file outside the allow-list, which is never deleted. */
   kind: CacheKind | "system";
+  wasLeased: boolean;
 }
 
 export interface CacheScan {
-  files: CacheFile[];
-  jobDirectoryPaths: string[];
+  filesByPath: Map<string, CacheFile>;
+  /** The directories inside the known directories, children first. */
+  subdirectories: { path: string; kind: CacheKind }[];
 }
 
 /**
- * Lists the files in the cache. The phone's API does not identify symbolic links, so inside a known directory
- * the scan enters only the job directories that the app itself names.
+ * Lists the files in the cache. A temporary file grows only under a lease, so one that `knownFiles` records
+ * as unleased still has that size, and its blocking getFileInfo call is skipped.
  */
-export async function scanCache(cacheDirectory: CacheDirectory): Promise<CacheScan> {
-  const knownDirectories = new Map(
-    listKnownDirectories(cacheDirectory.thumbnailDirectoryPath).map((directory) => [directory.path, directory]),
-  );
+export async function scanCache(
+  cacheDirectory: CacheDirectory,
+  isLeased: (path: string) => boolean,
+  knownFiles?: ReadonlyMap<string, CacheFile>,
+): Promise<CacheScan> {
+  const kindsByDirectory = getKindsByDirectory(cacheDirectory.thumbnailDirectoryPath);
+  const thumbnailIndexPath = `${cacheDirectory.thumbnailDirectoryPath}/${THUMBNAIL_INDEX_FILE_NAME}`;
   const yieldIfSliceElapsed = createTimeSlicer();
-  const scan: CacheScan = { files: [], jobDirectoryPaths: [] };
+  const scan: CacheScan = { filesByPath: new Map(), subdirectories: [] };
 
-  async function scanDirectory(directoryPath: string, inheritedKind: CacheFile["kind"], depth: number): Promise<void> {
-    const knownDirectory = knownDirectories.get(directoryPath);
-    const kind = knownDirectory?.kind ?? inheritedKind;
-    // The system denies access to some of its own directories.
-    const entries = await cacheDirectory.listDirectory(directoryPath).catch(() => []);
-    for (const { name, isDirectory } of entries) {
-      const path = directoryPath ? `${directoryPath}/${name}` : name;
-      if (!isDirectory) {
-        const fileInfo = await cacheDirectory.getFileInfo(path);
-        const isIndexFile = kind === "thumbnails" && name === THUMBNAIL_INDEX_FILE_NAME;
-        if (fileInfo) {
-          scan.files.push({
-            path,
-            kind: isIndexFile ? "system" : kind,
-            bytes: fileInfo.bytes,
-            modifiedAt: fileInfo.modifiedAt,
-          });
-        }
-      } else if (knownDirectory?.hasJobDirectories && isJobDirectoryName(name)) {
-        scan.jobDirectoryPaths.push(path);
-        await scanDirectory(path, kind, depth + 1);
-      } else if (kind === "system" && depth < MAX_DEPTH) {
-        await scanDirectory(path, kind, depth + 1);
-      }
-      await yieldIfSliceElapsed();
+  async function scanFile(path: string, kind: CacheFile["kind"]): Promise<void> {
+    const knownFile = knownFiles?.get(path);
+    if (knownFile && !knownFile.wasLeased) {
+      scan.filesByPath.set(path, knownFile);
+      return;
+    }
+    const wasLeased = isLeased(path);
+    const fileInfo = await cacheDirectory.getFileInfo(path).catch(() => null);
+    if (fileInfo) {
+      scan.filesByPath.set(path, { path, kind, wasLeased, bytes: fileInfo.bytes, modifiedAt: fileInfo.modifiedAt });
     }
   }
 
-  await scanDirectory("", "system", 0);
+  async function scanDirectory(directoryPath: string, parentKind: CacheFile["kind"]): Promise<void> {
+    const kind = kindsByDirectory.get(directoryPath) ?? parentKind;
+    // The system denies access to some of its own entries.
+    const entries = await cacheDirectory.listDirectory(directoryPath).catch(() => []);
+    for (const { name, isDirectory } of entries) {
+      const path = directoryPath ? `${directoryPath}/${name}` : name;
+      await (isDirectory ? scanDirectory(path, kind) : scanFile(path, path === thumbnailIndexPath ? "system" : kind));
+      await yieldIfSliceElapsed();
+    }
+    if (kind !== "system" && !kindsByDirectory.has(directoryPath)) {
+      scan.subdirectories.push({ path: directoryPath, kind });
+    }
+  }
+
+  await scanDirectory("", "system");
   return scan;
 }

@@ -1,9 +1,11 @@
-import type { CacheKind } from "@/models/cache";
+import { CACHE_KINDS, type CacheKind } from "@/models/cache";
 import { MODULE_OUTPUT_DIRECTORIES } from "@/platform/file-system";
 
 export type TempFileKind = Exclude<CacheKind, "thumbnails">;
 
-/** Each holds one level of job directories, named `<id>` or `<owner id>_<id>`. */
+export const TEMP_FILE_KINDS = CACHE_KINDS.filter((kind) => kind !== "thumbnails");
+
+/** Each holds job directories, named `<id>` or `<owner id>_<id>`. */
 export const TEMP_DIRECTORIES: Record<TempFileKind, string> = {
   reportWork: "report-work",
   shareCopies: "share-copies",
@@ -11,27 +13,24 @@ export const TEMP_DIRECTORIES: Record<TempFileKind, string> = {
   editingLeftovers: "editing",
 };
 
-export function isJobDirectoryName(name: string): boolean {
-  return /^[0-9a-f-]{36}(_[0-9a-f-]{36})?$/.test(name);
+/** Holds files named `<owner id>_<name>`. A directory for each owner would triple the file calls of a scan. */
+export function getDerivedDirectory(kind: TempFileKind): string {
+  return `${TEMP_DIRECTORIES[kind]}/derived`;
 }
 
-export interface KnownDirectory {
-  path: string;
-  kind: CacheKind;
-  hasJobDirectories: boolean;
+export function parseOwnerId(entryName: string): string {
+  return entryName.replace(/_.*/, "");
 }
 
 /** The allow-list. The cleaner leaves everything else in the cache to the system. */
-export function listKnownDirectories(thumbnailDirectoryPath: string): KnownDirectory[] {
-  return [
-    { path: thumbnailDirectoryPath, kind: "thumbnails", hasJobDirectories: false },
-    { path: TEMP_DIRECTORIES.reportWork, kind: "reportWork", hasJobDirectories: true },
-    { path: MODULE_OUTPUT_DIRECTORIES.printer, kind: "reportWork", hasJobDirectories: false },
-    { path: TEMP_DIRECTORIES.shareCopies, kind: "shareCopies", hasJobDirectories: true },
-    { path: TEMP_DIRECTORIES.captureLeftovers, kind: "captureLeftovers", hasJobDirectories: true },
-    { path: MODULE_OUTPUT_DIRECTORIES.camera, kind: "captureLeftovers", hasJobDirectories: false },
-    { path: MODULE_OUTPUT_DIRECTORIES.photoPicker, kind: "captureLeftovers", hasJobDirectories: false },
-    { path: TEMP_DIRECTORIES.editingLeftovers, kind: "editingLeftovers", hasJobDirectories: true },
-    { path: MODULE_OUTPUT_DIRECTORIES.imageResizer, kind: "editingLeftovers", hasJobDirectories: false },
-  ];
+export function getKindsByDirectory(thumbnailDirectoryPath: string): Map<string, CacheKind> {
+  return new Map<string, CacheKind>([
+    [thumbnailDirectoryPath, "thumbnails"],
+    [MODULE_OUTPUT_DIRECTORIES.printer, "reportWork"],
+    [MODULE_OUTPUT_DIRECTORIES.camera, "captureLeftovers"],
+    [MODULE_OUTPUT_DIRECTORIES.photoPicker, "captureLeftovers"],
+    [MODULE_OUTPUT_DIRECTORIES.imageResizer, "editingLeftovers"],
+    ...TEMP_FILE_KINDS.map((kind) => [TEMP_DIRECTORIES[kind], kind] as const),
+    ...TEMP_FILE_KINDS.map((kind) => [getDerivedDirectory(kind), kind] as const),
+  ]);
 }

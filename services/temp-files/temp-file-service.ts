@@ -1,7 +1,14 @@
 import { noop } from "lodash-es";
 import { type FileRef, MODULE_OUTPUT_DIRECTORIES, toCacheRef } from "@/platform/file-system";
 import type { Platform } from "@/platform/platform";
-import { TEMP_DIRECTORIES, type TempFileKind } from "./cache-layout";
+import { createTimeSlicer } from "@/utils/time-slicing";
+import {
+  getDerivedDirectory,
+  parseOwnerId,
+  TEMP_DIRECTORIES,
+  TEMP_FILE_KINDS,
+  type TempFileKind,
+} from "./cache-layout";
 
 /** An Android receiver can read a shared file long after the share sheet closes. */
 export const SHARED_FILE_LEASE_MS = 60 * 60 * 1000;
@@ -33,7 +40,7 @@ export function createTempFileService({
   cryptography,
   clock,
 }: Pick<Platform, "fileSystem" | "cryptography" | "clock">): TempFileService {
-  /** The leased directory paths of each active lease. */
+  /** The paths of each active lease. A directory's lease covers everything in it. */
   const activeLeases = new Set<Set<string>>();
   const expiryTimeBySharedPath = new Map<string, number>();
 
@@ -57,9 +64,9 @@ export function createTempFileService({
         return toCacheRef(`${path}/${fileName}`);
       },
       getDerivedFile(kind, ownerId, fileName) {
-        const path = `${TEMP_DIRECTORIES[kind]}/${ownerId}`;
+        const path = `${getDerivedDirectory(kind)}/${ownerId}_${fileName}`;
         leasedPaths.add(path);
-        return toCacheRef(`${path}/${fileName}`);
+        return toCacheRef(path);
       },
       retainModuleOutput(moduleName) {
         leasedPaths.add(MODULE_OUTPUT_DIRECTORIES[moduleName]);
@@ -72,10 +79,27 @@ export function createTempFileService({
     };
   }
 
-  function isDirectoryLeased(path: string): boolean {
+  function isLeased(path: string): boolean {
     const expiryTime = expiryTimeBySharedPath.get(path);
     const isShared = expiryTime !== undefined && clock.getCurrentTime() < expiryTime;
-    return isShared || [...activeLeases].some((leasedPaths) => leasedPaths.has(path));
+    if (isShared || [...activeLeases].some((leasedPaths) => leasedPaths.has(path))) {
+      return true;
+    }
+    return path.includes("/") && isLeased(path.slice(0, path.lastIndexOf("/")));
+  }
+
+  async function deleteOwnedFiles(ownerIds: readonly string[]): Promise<void> {
+    const ownerIdSet = new Set(ownerIds);
+    const yieldIfSliceElapsed = createTimeSlicer();
+    for (const parentPath of [TEMP_DIRECTORIES.shareCopies, ...TEMP_FILE_KINDS.map(getDerivedDirectory)]) {
+      for (const { name, isDirectory } of await fileSystem.listDirectory(toCacheRef(parentPath))) {
+        if (ownerIdSet.has(parseOwnerId(name))) {
+          const path = `${parentPath}/${name}`;
+          await (isDirectory ? deleteJobDirectory(path) : fileSystem.deleteFile(toCacheRef(path))).catch(noop);
+          await yieldIfSliceElapsed();
+        }
+      }
+    }
   }
 
   return {
@@ -93,17 +117,8 @@ export function createTempFileService({
       expiryTimeBySharedPath.set(path, clock.getCurrentTime() + SHARED_FILE_LEASE_MS);
       return toCacheRef(`${path}/${fileName}`);
     },
-    async deleteOwnedFiles(ownerIds) {
-      const ownerIdSet = new Set(ownerIds);
-      for (const parentPath of Object.values(TEMP_DIRECTORIES)) {
-        for (const { name } of await fileSystem.listDirectory(toCacheRef(parentPath))) {
-          if (ownerIdSet.has(name.replace(/_.*/, ""))) {
-            await deleteJobDirectory(`${parentPath}/${name}`).catch(noop);
-          }
-        }
-      }
-    },
-    isLeased: (path) => isDirectoryLeased(path) || isDirectoryLeased(path.slice(0, path.lastIndexOf("/"))),
+    deleteOwnedFiles,
+    isLeased,
     hasActiveLease: () => activeLeases.size > 0,
   };
 }

@@ -13,6 +13,7 @@ import { useStores } from "@/lib/app-context";
 import { CACHE_KINDS } from "@/models/cache";
 import type { KindUsage } from "@/services/cache/cache-usage";
 import type { CacheFile } from "@/services/cache/scan-cache";
+import { parseOwnerId } from "@/services/temp-files/cache-layout";
 
 interface CacheKindRowProps {
   usage: KindUsage;
@@ -23,9 +24,8 @@ interface CacheKindRowProps {
 
 function CacheFileRow({ file, measuredAt }: { file: CacheFile; measuredAt: number }): ReactNode {
   const { formatAge, formatBytes } = useFormatters();
-  const [directoryName = "", fileName] = file.path.split("/").slice(-2);
-  // A prepared image lies in a directory named after its photo.
-  const photoName = useStore(useStores().photoStore, (photos) => photos.get(directoryName)?.displayName);
+  const fileName = file.path.slice(file.path.lastIndexOf("/") + 1);
+  const photoName = useStore(useStores().photoStore, (photos) => photos.get(parseOwnerId(fileName))?.displayName);
   return (
     <View className="flex-row justify-between gap-3">
       <AppText variant="footnote" numberOfLines={1} ellipsizeMode="middle" className="flex-1">

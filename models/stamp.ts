@@ -11,7 +11,7 @@ export const stampSchema = z.object({
   status: z.enum(["pending", "confirmed", "failed"]),
   txRef: z.string().nullable(),
   submittedAt: z.string(),
-  /** Consecutive failed requests. */
+  /** Failed submissions since the stamp was queued or retried. */
   failureCount: z.int(),
   proof: stampProofFileSchema.nullable(),
 });

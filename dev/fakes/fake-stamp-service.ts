@@ -1,4 +1,4 @@
-import type { StampResponse } from "@/models/stamp-api";
+import { stampRequestSchema, type StampResponse } from "@/models/stamp-api";
 import type { Cryptography } from "@/platform/cryptography";
 import { STAMP_TIMEOUT_MS, StampHttpError, type StampService } from "@/platform/stamp-service";
 import { sleep } from "@/utils/time-slicing";
@@ -8,12 +8,12 @@ const LOCAL_CHAIN_ID = 31_337;
 
 /** Confirms a stamp at the first poll. Its proofs are on no chain. */
 export function createFakeStampService(controls: Controls, cryptography: Cryptography): StampService {
-  async function sendResponse(response: StampResponse): Promise<StampResponse> {
+  async function sendResponse(isRequestValid: boolean, response: StampResponse): Promise<StampResponse> {
     const { stampMode, isOnline } = controls.getState();
     if (!isOnline || stampMode === "offline") {
       throw new Error("The fake stamp server is unreachable");
     }
-    if (stampMode === "refuse") {
+    if (stampMode === "refuse" || !isRequestValid) {
       throw new StampHttpError(400);
     }
     if (stampMode === "delay") {
@@ -23,12 +23,13 @@ export function createFakeStampService(controls: Controls, cryptography: Cryptog
   }
 
   return {
-    async submit(...request) {
+    async submit(sha256, takenAt, location) {
+      const request = { sha256, takenAt, lat: null, lon: null, ...location };
       const txRef = await cryptography.computeSha256(new TextEncoder().encode(JSON.stringify(request)));
-      return sendResponse({ txRef, status: "pending" });
+      return sendResponse(stampRequestSchema.safeParse(request).success, { txRef, status: "pending" });
     },
     status: (txRef) =>
-      sendResponse({
+      sendResponse(/^[0-9a-f]{64}$/.test(txRef), {
         txRef,
         status: "confirmed",
         chainId: LOCAL_CHAIN_ID,

@@ -42,6 +42,7 @@ export function createPhotoStamper({
     const existingStamp = photo.stampId ? stampStore.getRecord(photo.stampId) : undefined;
     if (existingStamp?.status === "failed") {
       stampStore.updateRecord(existingStamp.id, { status: "pending", txRef: null, failureCount: 0 });
+      stampQueue.enqueueStamp(existingStamp.id);
     }
     if (existingStamp) {
       return;
@@ -62,6 +63,7 @@ export function createPhotoStamper({
     };
     stampStore.putRecords([stamp]);
     photoStore.updateRecord(photo.id, { stampId: stamp.id, sha256: stamp.sha256 });
+    stampQueue.enqueueStamp(stamp.id);
   }
 
   return {
@@ -70,9 +72,7 @@ export function createPhotoStamper({
       if (!stampService) {
         throw new AppError("stamps.errors.notConfigured", "stampService is null");
       }
-      const result = await runBatch(photoStore.getRecords(photoIds), (photo) => photo.displayName, options, queueStamp);
-      stampQueue.flushQueue();
-      return result;
+      return runBatch(photoStore.getRecords(photoIds), (photo) => photo.displayName, options, queueStamp);
     },
     async shareProof(photo, proof) {
       const file = tempFileService.createSharedFile(photo.id, createFileName(photo.displayName, "proof.json"));

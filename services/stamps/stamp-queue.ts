@@ -1,3 +1,4 @@
+import { clamp } from "lodash-es";
 import pLimit from "p-limit";
 import pTimeout from "p-timeout";
 import type { Stamp } from "@/models/stamp";
@@ -14,9 +15,9 @@ const INITIAL_POLL_DELAY_MS = 2000;
 const MAX_POLL_DELAY_MS = 60_000;
 
 export interface StampQueue {
-  /** Sends, or polls, every pending stamp now. */
-  flushQueue(): void;
-  /** Flushes now and on each reconnect. Returns the function that stops the queue. */
+  /** Sends a stored pending stamp. The other stamps keep their schedules. */
+  enqueueStamp(stampId: string): void;
+  /** Sends, or polls, every pending stamp now and on each reconnect. Returns the function that stops the queue. */
   startQueue(): () => void;
 }
 
@@ -27,14 +28,28 @@ function sendRequest(stampService: StampService, { txRef, sha256, takenAt, lat, 
   });
 }
 
+function getPollDelay(previousDelayMs: number): number {
+  return clamp(2 * previousDelayMs, INITIAL_POLL_DELAY_MS, MAX_POLL_DELAY_MS);
+}
+
 export function createStampQueue({
+  appLifecycle,
   networkMonitor,
   stampService,
   stampStore,
-}: Pick<Platform, "networkMonitor" | "stampService"> & Pick<Stores, "stampStore">): StampQueue {
+}: Pick<Platform, "appLifecycle" | "networkMonitor" | "stampService"> & Pick<Stores, "stampStore">): StampQueue {
   const runSerially = pLimit(1);
   const timersByStampId = new Map<string, ReturnType<typeof setTimeout>>();
   const queuedStampIds = new Set<string>();
+  let isAwaitingReconnect = false;
+  let reconnectCount = 0;
+  let isStopped = false;
+
+  async function checkConnection(): Promise<boolean> {
+    const isOnline = await networkMonitor.isOnline();
+    isAwaitingReconnect ||= !isOnline;
+    return isOnline;
+  }
 
   function scheduleAttempt(stampId: string, delayMs: number): void {
     timersByStampId.set(
@@ -43,68 +58,94 @@ export function createStampQueue({
     );
   }
 
-  function recordFailure(stamp: Stamp, error: unknown): void {
-    const httpError = error instanceof StampHttpError ? error : null;
-    const isRefused = httpError !== null && httpError.statusCode >= 400 && httpError.statusCode < 500;
-    const failureCount = stamp.failureCount + 1;
-    if (isRefused || failureCount >= MAX_FAILURE_COUNT) {
-      stampStore.updateRecord(stamp.id, { failureCount, status: "failed" });
+  function handleResponse(stamp: Stamp, response: StampResponse, previousDelayMs: number): void {
+    if (response.status === "confirmed") {
+      const proof = buildStampProofFile(stamp, response);
+      stampStore.updateRecord(stamp.id, { status: "confirmed", txRef: response.txRef, proof });
       return;
     }
-    stampStore.updateRecord(stamp.id, { failureCount });
-    const backoffMs = INITIAL_RETRY_DELAY_MS * RETRY_BACKOFF_FACTOR ** stamp.failureCount;
-    scheduleAttempt(stamp.id, Math.max(backoffMs, httpError?.retryAfterMs ?? 0));
+    if (!stamp.txRef) {
+      stampStore.updateRecord(stamp.id, { txRef: response.txRef });
+    }
+    scheduleAttempt(stamp.id, getPollDelay(previousDelayMs));
+  }
+
+  function handleError(stamp: Stamp, error: unknown, previousDelayMs: number): void {
+    const httpError = error instanceof StampHttpError ? error : null;
+    const isRefused = httpError !== null && httpError.statusCode >= 400 && httpError.statusCode < 500;
+    const retryAfterMs = httpError?.retryAfterMs ?? 0;
+    const failureCount = stamp.failureCount + 1;
+    if (stamp.txRef && !isRefused) {
+      // The server anchors an accepted stamp whether or not it can be polled.
+      scheduleAttempt(stamp.id, Math.max(getPollDelay(previousDelayMs), retryAfterMs));
+    } else if (isRefused || failureCount >= MAX_FAILURE_COUNT) {
+      stampStore.updateRecord(stamp.id, { failureCount, status: "failed" });
+    } else {
+      stampStore.updateRecord(stamp.id, { failureCount });
+      const backoffMs = INITIAL_RETRY_DELAY_MS * RETRY_BACKOFF_FACTOR ** stamp.failureCount;
+      scheduleAttempt(stamp.id, Math.max(backoffMs, retryAfterMs));
+    }
   }
 
   async function runAttempt(stampId: string, previousDelayMs: number): Promise<void> {
+    queuedStampIds.delete(stampId);
+    clearTimeout(timersByStampId.get(stampId));
+    timersByStampId.delete(stampId);
     const stamp = stampStore.getRecord(stampId);
-    if (!stampService || stamp?.status !== "pending" || !(await networkMonitor.isOnline())) {
+    if (isStopped || !stampService || stamp?.status !== "pending" || !(await checkConnection())) {
       return;
     }
+    const initialReconnectCount = reconnectCount;
     try {
-      const response = await sendRequest(stampService, stamp);
-      const proof = response.status === "confirmed" ? buildStampProofFile(stamp, response) : null;
-      stampStore.updateRecord(stampId, { status: response.status, txRef: response.txRef, failureCount: 0, proof });
-      if (!proof) {
-        scheduleAttempt(stampId, Math.min(MAX_POLL_DELAY_MS, 2 * previousDelayMs || INITIAL_POLL_DELAY_MS));
-      }
+      handleResponse(stamp, await sendRequest(stampService, stamp), previousDelayMs);
     } catch (error) {
       // Losing the connection during a request is not a failure. The reconnect resends it.
-      if (await networkMonitor.isOnline()) {
-        recordFailure(stamp, error);
+      if ((await checkConnection()) && reconnectCount === initialReconnectCount) {
+        handleError(stamp, error, previousDelayMs);
       }
     }
   }
 
   function enqueueAttempt(stampId: string, previousDelayMs: number): void {
-    clearTimeout(timersByStampId.get(stampId));
-    timersByStampId.delete(stampId);
     if (!queuedStampIds.has(stampId)) {
       queuedStampIds.add(stampId);
-      runInBackground(
-        "runAttempt",
-        runSerially(runAttempt, stampId, previousDelayMs).finally(() => queuedStampIds.delete(stampId)),
-      );
+      runInBackground("runAttempt", runSerially(runAttempt, stampId, previousDelayMs));
     }
   }
 
-  function flushQueue(): void {
+  function enqueuePendingStamps(): void {
     for (const stamp of stampStore.listRecords().filter(({ status }) => status === "pending")) {
       enqueueAttempt(stamp.id, 0);
     }
   }
 
+  /** The monitor also reports changes between two online states, which must not cut a backoff short. */
+  function resumeAfterReconnect(): void {
+    if (isAwaitingReconnect) {
+      isAwaitingReconnect = false;
+      reconnectCount++;
+      enqueuePendingStamps();
+    }
+  }
+
   return {
-    flushQueue,
+    enqueueStamp: (stampId) => enqueueAttempt(stampId, 0),
     startQueue() {
-      flushQueue();
-      const unsubscribe = networkMonitor.subscribe((isOnline) => {
+      isStopped = false;
+      enqueuePendingStamps();
+      const unsubscribeFromNetwork = networkMonitor.subscribe((isOnline) => {
         if (isOnline) {
-          flushQueue();
+          resumeAfterReconnect();
+        } else {
+          isAwaitingReconnect = true;
         }
       });
+      // A suspended app can miss the reconnect event.
+      const unsubscribeFromLifecycle = appLifecycle.subscribe(resumeAfterReconnect);
       return () => {
-        unsubscribe();
+        isStopped = true;
+        unsubscribeFromNetwork();
+        unsubscribeFromLifecycle();
         timersByStampId.forEach((timer) => clearTimeout(timer));
       };
     },

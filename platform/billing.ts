@@ -12,7 +12,7 @@ export interface PurchaseResult {
   entitlement: Entitlement;
 }
 
-/** Every method rejects when the store is unreachable. */
+/** Every method rejects when the store is unreachable. None answers from a cache, because `checkedAt` sets the time. */
 export interface Billing {
   getEntitlement(): Promise<Entitlement>;
   getOffers(): Promise<Offer[]>;

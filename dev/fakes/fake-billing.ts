@@ -81,7 +81,7 @@ export function createFakeBilling(controls: Controls): Billing {
     async restore() {
       const entitlement = await getEntitlement();
       const { restorableTier } = controls.getState();
-      return restorableTier
+      return restorableTier && !isTierAtLeast(entitlement.tier, restorableTier)
         ? updateStoreEntitlement(controls, createSubscription(restorableTier, getTrueTime(controls)))
         : entitlement;
     },

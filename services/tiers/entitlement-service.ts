@@ -1,12 +1,14 @@
-import { isEqual, noop } from "lodash-es";
+import { isEqual } from "lodash-es";
 import pTimeout from "p-timeout";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { AppError } from "@/models/app-error";
 import { type Entitlement, entitlementSchema, FREE_ENTITLEMENT } from "@/models/entitlement";
 import type { Platform } from "@/platform/platform";
 import type { Stores } from "@/store/stores";
+import { runInBackground } from "@/utils/run-in-background";
 import { type Feature, FEATURE_TIERS, hasFeature } from "./feature-tiers";
-import { type Plan, resolvePlan } from "./plan";
+import { isRenewalDue, type Plan, resolvePlan } from "./plan";
+import { createStoreClock } from "./store-clock";
 
 export const STORE_TIMEOUT_MS = 20_000;
 const MAX_CHECK_INTERVAL_MS = 60_000;
@@ -17,6 +19,7 @@ export interface FeatureGuard {
 }
 
 export interface EntitlementService extends FeatureGuard {
+  /** The plan that the screens show. */
   planStore: StoreApi<Plan>;
   /** Evaluates the plan at this instant and publishes it to `planStore`. */
   getCurrentPlan(): Plan;
@@ -24,40 +27,40 @@ export interface EntitlementService extends FeatureGuard {
   applyEntitlement(entitlement: Entitlement): void;
   /** Rejects, and keeps the last known entitlement, when the store does not answer. */
   refreshEntitlement(): Promise<void>;
-  /** Refreshes now and on each return to the foreground, and applies expiries. Returns the function that stops it. */
+  /** Refreshes now, in the foreground and on reconnect, and applies expiries. Returns the function that stops it. */
   startMonitoring(): () => void;
 }
 
-type Dependencies = Pick<Platform, "appLifecycle" | "billing" | "clock"> & Pick<Stores, "entitlementStore">;
+type Dependencies = Pick<Platform, "appLifecycle" | "billing" | "clock" | "networkMonitor"> &
+  Pick<Stores, "entitlementStore">;
 
 export function createEntitlementService({
   appLifecycle,
   billing,
   clock,
+  networkMonitor,
   entitlementStore,
 }: Dependencies): EntitlementService {
+  const storeClock = createStoreClock({ clock, entitlementStore });
   let latestAnswerTime = -Infinity;
 
-  /** Never runs backwards: the offset absorbs whatever the device clock was set back by. */
-  function estimateStoreTime(): number {
-    const { clockOffsetMs: previousOffsetMs, lastDeviceTime } = entitlementStore.getState();
-    const deviceTime = clock.getCurrentTime();
-    const clockOffsetMs = previousOffsetMs + Math.max(0, lastDeviceTime - deviceTime);
-    if (deviceTime < lastDeviceTime || deviceTime - lastDeviceTime >= MAX_CHECK_INTERVAL_MS) {
-      entitlementStore.updateState({ clockOffsetMs, lastDeviceTime: deviceTime });
-    }
-    return deviceTime + clockOffsetMs;
+  function getEntitlement(): Entitlement {
+    return billing ? entitlementStore.getState().entitlement : FREE_ENTITLEMENT;
   }
 
-  function evaluatePlan(): Plan {
-    return resolvePlan(billing ? entitlementStore.getState().entitlement : FREE_ENTITLEMENT, estimateStoreTime());
+  /** A subscription usually renews while the app is closed, so the last known plan shows until the store is asked. */
+  function resolveLaunchPlan(): Plan {
+    const previousTime = storeClock.getLastEstimate();
+    const time = storeClock.estimateTime();
+    return resolvePlan(getEntitlement(), isRenewalDue(getEntitlement(), time) ? previousTime : time);
   }
 
-  const planStore = createStore(evaluatePlan);
+  const planStore = createStore(resolveLaunchPlan);
 
   function getCurrentPlan(): Plan {
-    const plan = evaluatePlan();
+    const plan = resolvePlan(getEntitlement(), storeClock.estimateTime());
     if (!isEqual(plan, planStore.getState())) {
+      storeClock.saveEstimate();
       planStore.setState(plan);
     }
     return plan;
@@ -70,8 +73,8 @@ export function createEntitlementService({
       return;
     }
     latestAnswerTime = answerTime;
-    const deviceTime = clock.getCurrentTime();
-    entitlementStore.updateState({ entitlement, clockOffsetMs: answerTime - deviceTime, lastDeviceTime: deviceTime });
+    storeClock.synchronizeTime(answerTime);
+    entitlementStore.updateState({ entitlement });
     getCurrentPlan();
   }
 
@@ -83,29 +86,46 @@ export function createEntitlementService({
 
   function startMonitoring(): () => void {
     let timer: ReturnType<typeof setTimeout>;
+    let hasRefreshFailed = false;
+
+    async function refreshPlan(): Promise<void> {
+      hasRefreshFailed = false;
+      try {
+        await refreshEntitlement();
+      } catch {
+        // Being offline is normal. The paywall reports it when it matters.
+        hasRefreshFailed = true;
+      }
+      getCurrentPlan();
+    }
 
     function scheduleCheck(): void {
       clearTimeout(timer);
-      const delayMs = Math.min(MAX_CHECK_INTERVAL_MS, planStore.getState().validUntil - estimateStoreTime());
+      const time = storeClock.estimateTime();
+      const delayMs = Math.min(MAX_CHECK_INTERVAL_MS, resolvePlan(getEntitlement(), time).validUntil - time);
       timer = setTimeout(() => checkPlan({ forceRefresh: false }), delayMs);
     }
 
     function checkPlan({ forceRefresh }: { forceRefresh: boolean }): void {
-      const isAwaitingStore =
-        getCurrentPlan().graceEndsAt !== null || entitlementStore.getState().entitlement.pendingTier !== null;
-      if (forceRefresh || isAwaitingStore) {
-        // Being offline is normal. The paywall reports it when it matters.
-        refreshEntitlement().catch(noop);
+      const isAwaitingRenewal = isRenewalDue(getEntitlement(), storeClock.estimateTime());
+      // A due renewal is published only after the refresh, so that a subscriber sees no lock, ad or notice meanwhile.
+      if (!isAwaitingRenewal) {
+        getCurrentPlan();
+      }
+      if (forceRefresh || isAwaitingRenewal || getEntitlement().pendingTier !== null) {
+        runInBackground("refreshPlan", refreshPlan());
       }
       scheduleCheck();
     }
 
-    const unsubscribeFromPlan = planStore.subscribe(scheduleCheck);
-    const unsubscribeFromLifecycle = appLifecycle.subscribe((state) => checkPlan({ forceRefresh: state === "active" }));
+    const unsubscribeFunctions = [
+      planStore.subscribe(scheduleCheck),
+      appLifecycle.subscribe((state) => checkPlan({ forceRefresh: state === "active" })),
+      networkMonitor.subscribe((isOnline) => checkPlan({ forceRefresh: isOnline && hasRefreshFailed })),
+    ];
     checkPlan({ forceRefresh: true });
     return () => {
-      unsubscribeFromPlan();
-      unsubscribeFromLifecycle();
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
       clearTimeout(timer);
     };
   }

@@ -2,7 +2,7 @@ import { millisecondsInDay } from "date-fns/constants";
 import type { Entitlement, Tier } from "@/models/entitlement";
 
 export const TRIAL_DAYS = 14;
-const GRACE_DAYS = 14;
+export const GRACE_DAYS = 14;
 const TRIAL_NOTICE_DAYS = 3;
 
 export interface Plan {
@@ -15,6 +15,10 @@ export interface Plan {
   graceEndsAt: number | null;
   /** When this result next changes, or Infinity. */
   validUntil: number;
+}
+
+function getExpiryTime({ tier, expiresAt }: Entitlement): number {
+  return tier !== "free" && expiresAt ? Date.parse(expiresAt) : Infinity;
 }
 
 function getTrialStatus(trialEndTime: number | null, noticeTime: number, time: number): Plan["trialStatus"] {
@@ -32,8 +36,7 @@ function getTrialStatus(trialEndTime: number | null, noticeTime: number, time: n
  * `entitlement.tier` past `expiresAt` means that the store has not been reached since.
  */
 export function resolvePlan(entitlement: Entitlement, time: number): Plan {
-  const expiryTime =
-    entitlement.tier !== "free" && entitlement.expiresAt ? Date.parse(entitlement.expiresAt) : Infinity;
+  const expiryTime = getExpiryTime(entitlement);
   const graceEndTime = expiryTime + GRACE_DAYS * millisecondsInDay;
   const trialEndTime = entitlement.trialEndsAt ? Date.parse(entitlement.trialEndsAt) : null;
   const noticeTime = (trialEndTime ?? Infinity) - TRIAL_NOTICE_DAYS * millisecondsInDay;
@@ -48,6 +51,11 @@ export function resolvePlan(entitlement: Entitlement, time: number): Plan {
     graceEndsAt: time >= expiryTime && time < graceEndTime ? graceEndTime : null,
     validUntil: Math.min(...boundaries.filter((boundary) => boundary > time)),
   };
+}
+
+/** True once the paid period is over, until the store reports a renewal or an end. */
+export function isRenewalDue(entitlement: Entitlement, time: number): boolean {
+  return time >= getExpiryTime(entitlement);
 }
 
 /** True while the trial, and not a subscription, provides the tier. */

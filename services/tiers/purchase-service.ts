@@ -5,8 +5,10 @@ import type { Platform } from "@/platform/platform";
 import { type EntitlementService, STORE_TIMEOUT_MS } from "./entitlement-service";
 import { isTierAtLeast } from "./feature-tiers";
 
-/** Long enough to enter payment details in the store's sheet. A later answer is still applied. */
-export const PURCHASE_TIMEOUT_MS = 120_000;
+/** A purchase or a restore can open the store's sheet for payment or sign-in. A later answer is still applied. */
+const REQUEST_TIMEOUTS_MS = { purchase: 120_000, restore: 120_000, trial: STORE_TIMEOUT_MS };
+
+export type StoreRequestKind = keyof typeof REQUEST_TIMEOUTS_MS;
 
 export type StoreOutcome =
   | PurchaseResult["status"]
@@ -35,21 +37,22 @@ interface Dependencies extends Pick<Platform, "billing"> {
 }
 
 export function createPurchaseService({ billing, entitlementService }: Dependencies): PurchaseService {
-  let activeRequest: Promise<StoreOutcome> | null = null;
+  const activeRequests = new Map<StoreRequestKind, Promise<StoreOutcome>>();
 
-  /** A call made while a request is in flight joins it, so a double tap buys once. */
+  /** A call made while a request of its kind is in flight joins that request, so a double tap buys once. */
   async function sendRequest(
-    timeoutMs: number,
+    kind: StoreRequestKind,
     request: (store: Billing) => Promise<StoreOutcome>,
   ): Promise<StoreOutcome> {
     if (!billing) {
       return "unavailable";
     }
-    activeRequest ??= pTimeout(request(billing), { milliseconds: timeoutMs })
-      .catch((error: unknown) => (error instanceof TimeoutError ? "timedOut" : "unreachable"))
-      .finally(() => {
-        activeRequest = null;
-      });
+    const activeRequest =
+      activeRequests.get(kind) ??
+      pTimeout(request(billing), { milliseconds: REQUEST_TIMEOUTS_MS[kind] })
+        .catch((error: unknown) => (error instanceof TimeoutError ? "timedOut" : "unreachable"))
+        .finally(() => activeRequests.delete(kind));
+    activeRequests.set(kind, activeRequest);
     return activeRequest;
   }
 
@@ -66,19 +69,19 @@ export function createPurchaseService({ billing, entitlementService }: Dependenc
       return offers;
     },
     purchaseTier: (tier) =>
-      sendRequest(PURCHASE_TIMEOUT_MS, async (store) => {
+      sendRequest("purchase", async (store) => {
         const { status, entitlement } = await store.purchase(tier);
         entitlementService.applyEntitlement(entitlement);
         return status === "purchased" && !isTierAtLeast(tier, entitlement.tier) ? "downgradeScheduled" : status;
       }),
     startTrial: () =>
-      sendRequest(STORE_TIMEOUT_MS, async (store) => {
+      sendRequest("trial", async (store) => {
         entitlementService.applyEntitlement(await store.startTrial());
         const { trialStatus } = entitlementService.getCurrentPlan();
         return trialStatus === "active" || trialStatus === "ending" ? "trialStarted" : "trialAlreadyUsed";
       }),
     async restorePurchases() {
-      const outcome = await sendRequest(PURCHASE_TIMEOUT_MS, async (store) => {
+      const outcome = await sendRequest("restore", async (store) => {
         const entitlement = await store.restore();
         entitlementService.applyEntitlement(entitlement);
         return entitlement.tier === "free" ? "nothingToRestore" : "restored";

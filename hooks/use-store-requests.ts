@@ -2,10 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { usePlatform, useServices } from "@/lib/app-context";
 import { showToast } from "@/lib/toast";
-import type { PaidTier } from "@/models/entitlement";
-import type { StoreOutcome } from "@/services/tiers/purchase-service";
+import type { PaidTier, Tier } from "@/models/entitlement";
+import type { StoreOutcome, StoreRequestKind } from "@/services/tiers/purchase-service";
 import { useAction } from "./use-action";
-import { useEntitlement } from "./use-plan";
+import { useEntitlement, usePlan } from "./use-plan";
 
 /** These can close the paywall, so they show as a toast, which outlives it. */
 const UNLOCKING_OUTCOMES: StoreOutcome[] = ["purchased", "trialStarted", "restored"];
@@ -13,7 +13,8 @@ const UNLOCKING_OUTCOMES: StoreOutcome[] = ["purchased", "trialStarted", "restor
 interface StoreRequests {
   /** The result for the paywall to show. */
   outcome: StoreOutcome | null;
-  isWaiting: boolean;
+  /** The request that awaits the store's answer. */
+  activeRequest: StoreRequestKind | null;
   purchaseTier: (tier: PaidTier) => void;
   startTrial: () => void;
   restorePurchases: () => void;
@@ -22,26 +23,31 @@ interface StoreRequests {
 export function useStoreRequests(): StoreRequests {
   const { t } = useTranslation();
   const { haptics } = usePlatform();
-  const { purchaseService } = useServices();
+  const { entitlementService, purchaseService } = useServices();
   const { pendingTier } = useEntitlement();
-  const [lastOutcome, setLastOutcome] = useState<StoreOutcome | null>(null);
+  const plan = usePlan();
+  const [lastRequest, setLastRequest] = useState<StoreRequestKind | null>(null);
+  const [lastResult, setLastResult] = useState<{ outcome: StoreOutcome; tier: Tier } | null>(null);
 
-  const storeRequest = useAction(async (sendRequest: () => Promise<StoreOutcome>) => {
-    setLastOutcome(null);
+  const storeRequest = useAction(async (kind: StoreRequestKind, sendRequest: () => Promise<StoreOutcome>) => {
+    setLastRequest(kind);
+    setLastResult(null);
     const outcome = await sendRequest();
     if (UNLOCKING_OUTCOMES.includes(outcome)) {
       haptics.playFeedback("success");
       showToast(t(`paywall.outcomes.${outcome}`));
     } else if (outcome !== "pending") {
-      setLastOutcome(outcome);
+      setLastResult({ outcome, tier: entitlementService.getCurrentPlan().tier });
     }
   });
 
+  // A late answer that changes the tier makes the last outcome obsolete.
+  const lastOutcome = lastResult?.tier === plan.tier ? lastResult.outcome : null;
   return {
     outcome: lastOutcome ?? (pendingTier ? "pending" : null),
-    isWaiting: storeRequest.isRunning,
-    purchaseTier: (tier) => storeRequest.run(() => purchaseService.purchaseTier(tier)),
-    startTrial: () => storeRequest.run(purchaseService.startTrial),
-    restorePurchases: () => storeRequest.run(purchaseService.restorePurchases),
+    activeRequest: storeRequest.isRunning ? lastRequest : null,
+    purchaseTier: (tier) => storeRequest.run("purchase", () => purchaseService.purchaseTier(tier)),
+    startTrial: () => storeRequest.run("trial", purchaseService.startTrial),
+    restorePurchases: () => storeRequest.run("restore", purchaseService.restorePurchases),
   };
 }

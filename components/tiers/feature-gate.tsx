@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { Activity, type ReactNode, useState } from "react";
 import { useHasFeature } from "@/hooks/use-plan";
 import type { Feature } from "@/services/tiers/feature-tiers";
 import { Paywall, type PaywallProps } from "./paywall";
@@ -8,5 +8,16 @@ export function FeatureGate({
   children,
   ...paywallProps
 }: PaywallProps & { feature: Feature; children: ReactNode }): ReactNode {
-  return useHasFeature(paywallProps.feature) ? children : <Paywall {...paywallProps} />;
+  const isUnlocked = useHasFeature(paywallProps.feature);
+  const [wasUnlocked, setWasUnlocked] = useState(isUnlocked);
+  if (isUnlocked && !wasUnlocked) {
+    setWasUnlocked(true);
+  }
+  return (
+    <>
+      {/* A tier that ends mid-edit hides the screen without unmounting it, so its unsaved input survives. */}
+      {wasUnlocked && <Activity mode={isUnlocked ? "visible" : "hidden"}>{children}</Activity>}
+      {!isUnlocked && <Paywall {...paywallProps} />}
+    </>
+  );
 }

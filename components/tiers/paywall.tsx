@@ -30,25 +30,40 @@ export function Paywall({ feature, folderId, notice }: PaywallProps): ReactNode 
   const { t } = useTranslation();
   const { purchaseService } = useServices();
   const plan = usePlan();
-  const { scheduledTier } = useEntitlement();
+  const { pendingTier, scheduledTier } = useEntitlement();
   const recommendedTier = getRecommendedTier(plan.paidTier, feature);
   const [selectedTier, setSelectedTier] = useState<PaidTier>(recommendedTier);
-  const { outcome, isWaiting, purchaseTier, startTrial, restorePurchases } = useStoreRequests();
+  const { outcome, activeRequest, purchaseTier, startTrial, restorePurchases } = useStoreRequests();
   const offersQuery = useQuery({ queryKey: ["offers"], queryFn: purchaseService.loadOffers });
   const selectedOffer = offersQuery.data?.find((offer) => offer.tier === selectedTier);
   const tierName = t(`tiers.names.${selectedTier}`);
-  const isDowngrade = !isTierAtLeast(selectedTier, plan.paidTier);
+  const isAlreadyOrdered = selectedTier === (scheduledTier ?? plan.paidTier) || selectedTier === pendingTier;
+
+  function getPurchaseLabel(): string {
+    if (!isTierAtLeast(selectedTier, plan.paidTier)) {
+      return t("paywall.switchTo", { tier: tierName });
+    }
+    const isRenewing = selectedTier === plan.paidTier && scheduledTier === null;
+    return isRenewing ? t("paywall.currentPlan") : t("paywall.subscribe", { tier: tierName });
+  }
 
   const footer = purchaseService.isAvailable && (
     <>
       {outcome && <Banner message={t(`paywall.outcomes.${outcome}`)} />}
       <Button
-        label={isDowngrade ? t("paywall.switchTo", { tier: tierName }) : t("paywall.subscribe", { tier: tierName })}
-        disabled={!selectedOffer || selectedTier === (scheduledTier ?? plan.paidTier)}
-        isBusy={isWaiting}
+        label={getPurchaseLabel()}
+        disabled={!selectedOffer || isAlreadyOrdered}
+        isBusy={activeRequest === "purchase"}
         onPress={() => purchaseTier(selectedTier)}
       />
-      {canStartTrial(plan) && <Button variant="secondary" label={t("paywall.startTrial")} onPress={startTrial} />}
+      {canStartTrial(plan) && (
+        <Button
+          variant="secondary"
+          label={t("paywall.startTrial")}
+          isBusy={activeRequest === "trial"}
+          onPress={startTrial}
+        />
+      )}
     </>
   );
 
@@ -65,7 +80,7 @@ export function Paywall({ feature, folderId, notice }: PaywallProps): ReactNode 
             actions={[{ label: t("common.retry"), onPress: offersQuery.refetch }]}
           />
         )}
-        {offersQuery.isPending && (
+        {purchaseService.isAvailable && offersQuery.isPending && (
           <View role="progressbar" aria-label={t("common.loading")} className="h-38 rounded-2xl bg-fill" />
         )}
         {selectedOffer && (
@@ -90,7 +105,13 @@ export function Paywall({ feature, folderId, notice }: PaywallProps): ReactNode 
         <TierComparison />
         <View className="flex-row flex-wrap justify-center">
           {purchaseService.isAvailable && (
-            <Button variant="plain" isCompact label={t("paywall.restore")} onPress={restorePurchases} />
+            <Button
+              variant="plain"
+              isCompact
+              label={t("paywall.restore")}
+              isBusy={activeRequest === "restore"}
+              onPress={restorePurchases}
+            />
           )}
           <Button
             variant="plain"

@@ -13,25 +13,24 @@ export function PlanNotice(): ReactNode {
   const plan = usePlan();
   const { trialEndsAt } = useEntitlement();
 
-  if (plan.graceEndsAt !== null) {
-    return (
-      <Banner
-        icon="cloud-offline-outline"
-        message={t("tiers.graceNotice", {
-          tier: t(`tiers.names.${plan.paidTier}`),
-          date: formatDate(plan.graceEndsAt),
-        })}
-      />
-    );
-  }
-  if (plan.trialStatus === "ending" && isOnTrial(plan) && trialEndsAt) {
-    return (
-      <Banner
-        icon="time-outline"
-        message={t("tiers.trialEndingNotice", { date: formatDate(Date.parse(trialEndsAt)) })}
-        actions={[{ label: t("tiers.seePlans"), onPress: () => router.navigate("/paywall") }]}
-      />
-    );
-  }
-  return null;
+  return (
+    <>
+      {plan.graceEndsAt !== null && (
+        <Banner
+          icon="cloud-offline-outline"
+          message={t("tiers.graceNotice", {
+            tier: t(`tiers.names.${plan.paidTier}`),
+            date: formatDate(plan.graceEndsAt),
+          })}
+        />
+      )}
+      {plan.trialStatus === "ending" && isOnTrial(plan) && trialEndsAt && (
+        <Banner
+          icon="time-outline"
+          message={t("tiers.trialEndingNotice", { date: formatDate(Date.parse(trialEndsAt)) })}
+          actions={[{ label: t("tiers.seePlans"), onPress: () => router.navigate("/paywall") }]}
+        />
+      )}
+    </>
+  );
 }

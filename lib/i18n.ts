@@ -11,7 +11,7 @@ import type { Stores } from "@/store/stores";
 void i18next.use(initReactI18next).init({ resources: {}, fallbackLng: false, interpolation: { escapeValue: false } });
 
 export async function loadLanguage({ language, languageTag }: ResolvedLanguage): Promise<void> {
-  i18next.addResourceBundle(language, "translation", (TRANSLATION_LOADERS[language] ?? TRANSLATION_LOADERS.en)());
+  i18next.addResourceBundle(language, "translation", TRANSLATION_LOADERS[language]());
   await i18next.changeLanguage(languageTag);
 }
 

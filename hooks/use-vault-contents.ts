@@ -21,7 +21,7 @@ interface VaultContentsState {
 
 export function useVaultContents(onChange: () => void): VaultContentsState {
   const { t } = useTranslation();
-  const { vaultContents, vaultMoveOut } = useServices();
+  const { vaultContents, vaultLock, vaultMoveOut } = useServices();
   const folders = useStore(useStores().folderStore);
   const runJob = useJobRunner();
   // gcTime 0 drops the records from memory when the vault locks.
@@ -30,15 +30,19 @@ export function useVaultContents(onChange: () => void): VaultContentsState {
   const findEntries = (photos: Photo[]): VaultEntry[] => entries.filter((entry) => photos.includes(entry.photo));
 
   const moveOut = useAction(async (photos: Photo[], folderId?: string) => {
-    if (folderId) {
+    // A folder with photos returns together with the first of them.
+    if (folderId && photos.length === 0) {
       vaultContents.unhideFolder(folderId);
     }
     const result = await runJob(t("vault.movingOut"), (options) =>
       vaultMoveOut.moveEntriesOut(findEntries(photos), options),
     );
     onChange();
-    await entriesQuery.refetch();
-    await showBatchResult(result, t("vault.movedOut"));
+    // The result names the photos that are still in the vault, which may have locked during the job.
+    if (vaultLock.lockStore.getState().isUnlocked) {
+      await entriesQuery.refetch();
+      await showBatchResult(result, t("vault.movedOut"));
+    }
   });
 
   const deletePhotos = useAction(async (photos: Photo[]) => {

@@ -15,7 +15,7 @@ export const vaultEntrySchema = z.object({
   formatVersion: z.literal(1),
   /** The record as it was before the move. */
   photo: photoSchema,
-  /** Null for Unfiled. */
+  /** Null for Unfiled. `inVault` is true if the whole folder was to move. */
   folder: folderSchema.nullable(),
   sha256: z.string(),
 });

@@ -1,6 +1,7 @@
 import type { VaultEntry } from "@/models/vault";
 import type { Stores } from "@/store/stores";
 import type { VaultFiles } from "./vault-files";
+import type { VaultFolders } from "./vault-folders";
 import type { VaultLock } from "./vault-lock";
 
 /** All but resetVault require an unlocked vault. None depends on the tier. */
@@ -12,12 +13,19 @@ export interface VaultContents {
   resetVault(): Promise<void>;
 }
 
-interface Dependencies extends Pick<Stores, "folderStore"> {
+interface Dependencies extends Pick<Stores, "database" | "folderStore"> {
   vaultFiles: VaultFiles;
+  vaultFolders: VaultFolders;
   vaultLock: VaultLock;
 }
 
-export function createVaultContents({ folderStore, vaultFiles, vaultLock }: Dependencies): VaultContents {
+export function createVaultContents({
+  database,
+  folderStore,
+  vaultFiles,
+  vaultFolders,
+  vaultLock,
+}: Dependencies): VaultContents {
   return {
     async listEntries() {
       vaultLock.assertUnlocked();
@@ -31,7 +39,7 @@ export function createVaultContents({ folderStore, vaultFiles, vaultLock }: Depe
     },
     unhideFolder(folderId) {
       vaultLock.assertUnlocked();
-      folderStore.updateRecord(folderId, { inVault: false });
+      folderStore.getRecords([folderId]).forEach(vaultFolders.restoreFolder);
     },
     async resetVault() {
       await vaultFiles.deleteAllFiles();
@@ -41,6 +49,7 @@ export function createVaultContents({ folderStore, vaultFiles, vaultLock }: Depe
           .filter((folder) => folder.inVault)
           .map((folder) => folder.id),
       );
+      await database.flushChanges();
       await vaultLock.deletePin();
       vaultLock.lockVault();
     },

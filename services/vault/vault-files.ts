@@ -3,6 +3,7 @@ import { IMAGE_FORMATS, type Photo } from "@/models/photo";
 import { type VaultEntry, vaultEntrySchema } from "@/models/vault";
 import { type FileRef, toDocumentRef } from "@/platform/file-system";
 import type { Platform } from "@/platform/platform";
+import { createTimeSlicer } from "@/utils/time-slicing";
 
 export const VAULT_DIRECTORY = "vault";
 
@@ -42,7 +43,9 @@ export function createVaultFiles({
     async listEntries(state) {
       const files = (await listFiles()).filter((file) => file.path.endsWith(`.${state}.json`));
       const entries: VaultEntry[] = [];
+      const yieldIfSliceElapsed = createTimeSlicer();
       for (const file of files) {
+        await yieldIfSliceElapsed();
         const json = new TextDecoder().decode(await fileSystem.readFile(file));
         const result = vaultEntrySchema.safeParse(attempt(JSON.parse, json));
         if (result.success) {
@@ -52,6 +55,9 @@ export function createVaultFiles({
       return { entries, unreadableCount: files.length - entries.length };
     },
     async writeEntry(entry, imageBytes) {
+      // A record left by an unfinished earlier move shares the image file, and could move the photo out again.
+      await fileSystem.deleteFile(getRecordFile(entry, "moving-out"));
+      await fileSystem.deleteFile(getRecordFile(entry, "stored"));
       await fileSystem.writeFile(getRecordFile(entry, "moving-in"), new TextEncoder().encode(JSON.stringify(entry)));
       await fileSystem.writeFile(getVaultImageFile(entry.photo), imageBytes);
     },

@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from "date-fns/constants";
+import { clamp } from "lodash-es";
 import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { AppError } from "@/models/app-error";
@@ -6,6 +7,7 @@ import { type VaultConfig, vaultConfigSchema } from "@/models/vault";
 import type { BiometricPrompt } from "@/platform/biometrics";
 import { toDocumentRef } from "@/platform/file-system";
 import type { Platform } from "@/platform/platform";
+import { authenticateInForeground } from "./foreground-authentication";
 import { VAULT_DIRECTORY } from "./vault-files";
 
 export const PIN_LENGTH = { min: 4, max: 8 };
@@ -35,21 +37,25 @@ export interface VaultLock {
   unlockWithPin(pin: string): Promise<boolean>;
   unlockWithBiometrics(prompt: BiometricPrompt): Promise<boolean>;
   setBiometricsEnabled(isEnabled: boolean): Promise<void>;
+  /** Also voids an unlock that is still in progress. */
   lockVault(): void;
   assertUnlocked(): void;
   deletePin(): Promise<void>;
 }
 
 export function createVaultLock({
+  appLifecycle,
   biometrics,
   clock,
   cryptography,
   fileSystem,
   secretStore,
-}: Pick<Platform, "biometrics" | "clock" | "cryptography" | "fileSystem" | "secretStore">): VaultLock {
+}: Pick<Platform, "appLifecycle" | "biometrics" | "clock" | "cryptography" | "fileSystem" | "secretStore">): VaultLock {
   const lockStore = createStore(() => ({ isUnlocked: false }));
   // Concurrent attempts must not read the same counter.
   const runSerially = pLimit(1);
+  /** Lets an unlock detect that lockVault was called while it was in progress. */
+  let lockCount = 0;
 
   async function isVaultEmpty(): Promise<boolean> {
     return (await fileSystem.listDirectory(toDocumentRef(VAULT_DIRECTORY))).length === 0;
@@ -87,31 +93,44 @@ export function createVaultLock({
     await fileSystem.writeFile(INSTALLATION_MARKER, new Uint8Array(1));
   }
 
-  async function getStatus(): Promise<VaultLockStatus> {
-    const config = await readConfig();
-    const lockedUntil = config?.lockedUntil ? Date.parse(config.lockedUntil) : 0;
-    return {
-      hasPin: config !== null,
-      isBiometricsEnabled: config?.isBiometricsEnabled ?? false,
-      failedAttempts: config?.failedAttempts ?? 0,
-      isEmpty: await isVaultEmpty(),
-      lockoutMinutes: Math.max(0, Math.ceil((lockedUntil - clock.getCurrentTime()) / millisecondsInMinute)),
-    };
+  async function getLockoutMinutes(config: VaultConfig): Promise<number> {
+    const remainingMs = config.lockedUntil ? Date.parse(config.lockedUntil) - clock.getCurrentTime() : 0;
+    // The clock has been set back, which must not lock the owner out for that much longer.
+    if (remainingMs > LOCKOUT_MS) {
+      await writeConfig(startLockout(config));
+    }
+    return Math.ceil(clamp(remainingMs, 0, LOCKOUT_MS) / millisecondsInMinute);
+  }
+
+  function getStatus(): Promise<VaultLockStatus> {
+    return runSerially(async () => {
+      const config = await readConfig();
+      return {
+        hasPin: config !== null,
+        isBiometricsEnabled: config?.isBiometricsEnabled ?? false,
+        failedAttempts: config?.failedAttempts ?? 0,
+        isEmpty: await isVaultEmpty(),
+        lockoutMinutes: config ? await getLockoutMinutes(config) : 0,
+      };
+    });
+  }
+
+  function startLockout(config: VaultConfig): VaultConfig {
+    return { ...config, failedAttempts: 0, lockedUntil: new Date(clock.getCurrentTime() + LOCKOUT_MS).toISOString() };
   }
 
   function addFailedAttempt(config: VaultConfig): VaultConfig {
     const failedAttempts = config.failedAttempts + 1;
-    if (failedAttempts < MAX_FAILED_ATTEMPTS) {
-      return { ...config, failedAttempts };
-    }
-    return { ...config, failedAttempts: 0, lockedUntil: new Date(clock.getCurrentTime() + LOCKOUT_MS).toISOString() };
+    return failedAttempts < MAX_FAILED_ATTEMPTS
+      ? { ...config, failedAttempts, lockedUntil: null }
+      : startLockout(config);
   }
 
   /** `checkCredential` resolves to null for a cancelled attempt, which does not count. */
   function runAttempt(checkCredential: (config: VaultConfig) => Promise<boolean | null>): Promise<boolean> {
     return runSerially(async () => {
       const config = await readConfig();
-      if (!config || (await getStatus()).lockoutMinutes > 0) {
+      if (!config || (await getLockoutMinutes(config)) > 0) {
         return false;
       }
       const isValid = await checkCredential(config);
@@ -126,9 +145,9 @@ export function createVaultLock({
     return runAttempt(async (config) => (await hashPin(pin, config.salt)) === config.pinHash);
   }
 
-  function applyUnlockResult(isUnlocked: boolean): boolean {
-    lockStore.setState({ isUnlocked });
-    return isUnlocked;
+  function applyUnlockResult(isValid: boolean, expectedLockCount: number): boolean {
+    lockStore.setState({ isUnlocked: isValid && lockCount === expectedLockCount });
+    return lockStore.getState().isUnlocked;
   }
 
   function assertUnlocked(): void {
@@ -155,12 +174,22 @@ export function createVaultLock({
       }
       return isValid;
     },
-    unlockWithPin: (pin) => verifyPin(pin).then(applyUnlockResult),
-    unlockWithBiometrics: (prompt) =>
-      runAttempt(async (config) => {
-        const result = config.isBiometricsEnabled ? await biometrics.authenticateUser(prompt) : "cancelled";
+    async unlockWithPin(pin) {
+      const expectedLockCount = lockCount;
+      return applyUnlockResult(await verifyPin(pin), expectedLockCount);
+    },
+    async unlockWithBiometrics(prompt) {
+      let expectedLockCount = lockCount;
+      const isValid = await runAttempt(async (config) => {
+        const result = config.isBiometricsEnabled
+          ? await authenticateInForeground({ appLifecycle, biometrics, clock }, prompt)
+          : "cancelled";
+        // The prompt itself deactivates the app, which calls lockVault.
+        expectedLockCount = lockCount;
         return result === "cancelled" ? null : result === "success";
-      }).then(applyUnlockResult),
+      });
+      return applyUnlockResult(isValid, expectedLockCount);
+    },
     async setBiometricsEnabled(isBiometricsEnabled) {
       assertUnlocked();
       const config = await readConfig();
@@ -168,7 +197,10 @@ export function createVaultLock({
         await writeConfig({ ...config, isBiometricsEnabled });
       }
     },
-    lockVault: () => lockStore.setState({ isUnlocked: false }),
+    lockVault() {
+      lockCount++;
+      lockStore.setState({ isUnlocked: false });
+    },
     deletePin: () => secretStore.deleteSecret(SECRET_KEY),
   };
 }

@@ -1,17 +1,18 @@
-import { partition, uniq } from "lodash-es";
+import { noop, partition, uniq } from "lodash-es";
 import { AppError, hasErrorCode } from "@/models/app-error";
 import type { Photo } from "@/models/photo";
 import type { VaultEntry } from "@/models/vault";
 import { toDocumentRef } from "@/platform/file-system";
 import type { Platform } from "@/platform/platform";
 import type { CoreServices } from "@/services/core-services";
+import { detectImageFormat } from "@/services/imaging/image-format";
 import { deleteAssets } from "@/services/photos/delete-assets";
-import { getFolderPhotos } from "@/services/photos/photo-queries";
 import type { BatchResult } from "@/services/photos/run-batch";
 import { assertFreeSpace } from "@/services/storage/disk-space";
 import type { Stores } from "@/store/stores";
 import { type JobOptions, throwIfAborted } from "@/utils/job";
-import type { VaultFiles } from "./vault-files";
+import { createTimeSlicer } from "@/utils/time-slicing";
+import { type PendingEntryDependencies, resolvePendingEntries, type SourceState } from "./pending-entries";
 import type { VaultLock } from "./vault-lock";
 
 /** What the user must know before confirming. */
@@ -29,36 +30,31 @@ export interface MoveInResult extends BatchResult {
   hasPrivateCopies: boolean;
 }
 
+interface MoveInOptions extends JobOptions {
+  /** The folder to hide once it is empty. */
+  folderId?: string;
+}
+
 export interface VaultMoveIn {
   previewMove(photoIds: readonly string[]): Promise<MoveInPreview>;
-  /** With `folderId`, the folder itself is hidden once it is empty. A refused prompt rolls everything back. */
-  movePhotosIn(photoIds: readonly string[], options?: JobOptions & { folderId?: string }): Promise<MoveInResult>;
+  /** A refused prompt or an abort rolls everything back. */
+  movePhotosIn(photoIds: readonly string[], options?: MoveInOptions): Promise<MoveInResult>;
   recoverMoves(): Promise<void>;
 }
 
 interface Dependencies
   extends
+    PendingEntryDependencies,
     Pick<Platform, "cryptography" | "fileSystem" | "photoLibrary">,
-    Pick<Stores, "folderStore" | "photoStore" | "revisionStore">,
-    Pick<CoreServices, "entitlementService" | "photoDeletionService" | "photoFileService" | "sessionService"> {
-  vaultFiles: VaultFiles;
+    Pick<Stores, "folderStore" | "revisionStore">,
+    Pick<CoreServices, "entitlementService"> {
   vaultLock: VaultLock;
 }
 
-export function createVaultMoveIn({
-  cryptography,
-  fileSystem,
-  photoLibrary,
-  folderStore,
-  photoStore,
-  revisionStore,
-  entitlementService,
-  photoDeletionService,
-  photoFileService,
-  sessionService,
-  vaultFiles,
-  vaultLock,
-}: Dependencies): VaultMoveIn {
+export function createVaultMoveIn(dependencies: Dependencies): VaultMoveIn {
+  const { cryptography, fileSystem, photoLibrary, database, folderStore, photoStore, revisionStore } = dependencies;
+  const { entitlementService, photoFileService, vaultFiles, vaultFolders, vaultLock } = dependencies;
+
   function collectWithCopies(photoIds: readonly string[]): Photo[] {
     const ids = new Set(photoIds);
     const copyIds = photoStore
@@ -68,65 +64,68 @@ export function createVaultMoveIn({
     return copyIds.length > 0 ? collectWithCopies([...ids, ...copyIds]) : photoStore.getRecords([...ids]);
   }
 
-  async function copyIntoVault(photo: Photo): Promise<VaultEntry> {
+  async function copyIntoVault(photo: Photo, movingFolderId?: string): Promise<void> {
     await assertFreeSpace(fileSystem, photo.bytes);
     const bytes = await photoFileService.readPhoto(photo);
-    const folder = folderStore.getRecord(photo.folderId) ?? null;
-    const entry: VaultEntry = { formatVersion: 1, photo, folder, sha256: await cryptography.computeSha256(bytes) };
+    const sha256 = await cryptography.computeSha256(bytes);
+    const folder = folderStore.getRecord(photo.folderId);
+    const entry: VaultEntry = {
+      formatVersion: 1,
+      // Another app may have edited the asset. An edited HEIC can be a JPEG.
+      photo:
+        sha256 === photo.sha256
+          ? photo
+          : { ...photo, bytes: bytes.length, format: detectImageFormat(bytes) ?? photo.format, phash: null },
+      folder: folder ? { ...folder, inVault: folder.id === movingFolderId } : null,
+      sha256,
+    };
     await vaultFiles.writeEntry(entry, bytes);
     if (!(await vaultFiles.readVerifiedImage(entry))) {
       throw new AppError("photos.errors.damaged", `The vault copy of photo ${photo.id} has another hash`);
     }
-    return entry;
   }
 
-  async function deleteSources(photos: readonly Photo[]): Promise<void> {
+  /** Returns the states that the deletion proves, by asset id. */
+  async function deleteSources(photos: readonly Photo[]): Promise<Map<string, SourceState>> {
     const [libraryPhotos, privatePhotos] = partition(photos, (photo) => photo.storage === "library");
-    const { wasRefused } = await deleteAssets(
+    const { wasRefused, deletedAssetIds, missingAssetIds } = await deleteAssets(
       photoLibrary,
       libraryPhotos.map((photo) => photo.assetUri),
     );
     for (const photo of wasRefused ? [] : privatePhotos) {
-      await fileSystem.deleteFile(toDocumentRef(photo.assetUri));
+      // A file that remains is rolled back and reported as not hidden.
+      await fileSystem.deleteFile(toDocumentRef(photo.assetUri)).catch(noop);
     }
+    return new Map([
+      ...deletedAssetIds.map((assetId) => [assetId, "deleted"] as const),
+      // These became invisible before the prompt, so the app has not deleted them.
+      ...missingAssetIds.map((assetId) => [assetId, "present"] as const),
+    ]);
   }
 
-  /** Commits each pending entry whose source is gone and rolls the others back. Returns the committed photos. */
-  async function resolvePendingEntries(): Promise<Photo[]> {
-    const committedEntries: VaultEntry[] = [];
-    for (const entry of (await vaultFiles.listEntries("moving-in")).entries) {
-      const { availability } = await photoFileService.getPhotoStatus(entry.photo);
-      const isSourceGone = availability === "missing" || !photoStore.getRecord(entry.photo.id);
-      if (isSourceGone && (await vaultFiles.readVerifiedImage(entry))) {
-        committedEntries.push(entry);
-      } else {
-        await vaultFiles.deleteEntry(entry, "moving-in");
-      }
-    }
-    await photoDeletionService.removePhotoRecords(committedEntries.map((entry) => entry.photo.id));
-    for (const entry of committedEntries) {
-      await vaultFiles.setEntryState(entry, "moving-in", "stored");
-    }
-    return committedEntries.map((entry) => entry.photo);
-  }
-
-  async function movePhotos(photos: readonly Photo[], { signal, onProgress }: JobOptions): Promise<MoveInResult> {
+  async function movePhotos(
+    photos: readonly Photo[],
+    { folderId, signal, onProgress }: MoveInOptions,
+  ): Promise<MoveInResult> {
+    const yieldIfSliceElapsed = createTimeSlicer();
     const errorsByPhotoId = new Map<string, unknown>();
+    let sourceStates: Map<string, SourceState> | undefined;
     let movedPhotos: Photo[];
     try {
       for (const [index, photo] of photos.entries()) {
-        await copyIntoVault(photo).catch((error: unknown) => {
+        await copyIntoVault(photo, folderId).catch((error: unknown) => {
           if (hasErrorCode(error, "storage.errors.diskFull")) {
             throw error;
           }
           errorsByPhotoId.set(photo.id, error);
         });
-        throwIfAborted(signal);
         onProgress?.({ completedCount: index + 1, totalCount: photos.length });
+        await yieldIfSliceElapsed();
+        throwIfAborted(signal);
       }
-      await deleteSources(photos.filter((photo) => !errorsByPhotoId.has(photo.id)));
+      sourceStates = await deleteSources(photos.filter((photo) => !errorsByPhotoId.has(photo.id)));
     } finally {
-      movedPhotos = await resolvePendingEntries();
+      movedPhotos = await resolvePendingEntries(dependencies, sourceStates);
     }
     const movedIds = new Set(movedPhotos.map((photo) => photo.id));
     const notHiddenError = new AppError("vault.errors.notHidden", "The source was not deleted");
@@ -137,16 +136,6 @@ export function createVaultMoveIn({
         .filter((photo) => !movedIds.has(photo.id))
         .map((photo) => ({ name: photo.displayName, error: errorsByPhotoId.get(photo.id) ?? notHiddenError })),
     };
-  }
-
-  function hideFolderIfEmpty(folderId: string): void {
-    if (getFolderPhotos(photoStore.getState(), folderId).length > 0) {
-      return;
-    }
-    if (sessionService.getActiveSession()?.folderId === folderId) {
-      sessionService.endSession();
-    }
-    folderStore.updateRecord(folderId, { inVault: true });
   }
 
   return {
@@ -166,19 +155,20 @@ export function createVaultMoveIn({
         pdfNames: uniq(revisions.map((revision) => revision.name)),
       };
     },
-    async movePhotosIn(photoIds, { folderId, ...options } = {}) {
+    async movePhotosIn(photoIds, options = {}) {
       entitlementService.assertFeatureAccess("vault");
       if (!(await vaultLock.getStatus()).hasPin) {
         throw new AppError("vault.errors.locked", "The vault has no PIN");
       }
       const result = await photoFileService.runWithFileLock(() => movePhotos(collectWithCopies(photoIds), options));
-      if (folderId) {
-        hideFolderIfEmpty(folderId);
+      if (options.folderId && photoIds.length === 0) {
+        vaultFolders.hideFolderIfEmpty(options.folderId);
+        await database.flushChanges();
       }
       return result;
     },
     async recoverMoves() {
-      await photoFileService.runWithFileLock(resolvePendingEntries);
+      await photoFileService.runWithFileLock(() => resolvePendingEntries(dependencies));
     },
   };
 }

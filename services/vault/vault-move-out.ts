@@ -11,6 +11,7 @@ import { assertFreeSpace } from "@/services/storage/disk-space";
 import type { Stores } from "@/store/stores";
 import type { JobOptions } from "@/utils/job";
 import type { VaultFiles } from "./vault-files";
+import type { VaultFolders } from "./vault-folders";
 import type { VaultLock } from "./vault-lock";
 
 export interface VaultMoveOut {
@@ -21,16 +22,17 @@ export interface VaultMoveOut {
 
 interface Dependencies
   extends
-    Pick<Platform, "cryptography" | "fileSystem" | "photoLibrary">,
-    Pick<Stores, "database" | "folderStore" | "photoStore">,
+    Pick<Platform, "clock" | "cryptography" | "fileSystem" | "photoLibrary">,
+    Pick<Stores, "database" | "photoStore">,
     Pick<CoreServices, "photoFileService" | "photoService"> {
   vaultFiles: VaultFiles;
+  vaultFolders: VaultFolders;
   vaultLock: VaultLock;
 }
 
 export function createVaultMoveOut(dependencies: Dependencies): VaultMoveOut {
-  const { cryptography, fileSystem, photoLibrary, database, folderStore, photoStore } = dependencies;
-  const { photoFileService, photoService, vaultFiles, vaultLock } = dependencies;
+  const { cryptography, fileSystem, photoLibrary, database, photoStore } = dependencies;
+  const { photoFileService, photoService, vaultFiles, vaultFolders, vaultLock } = dependencies;
 
   async function assertHash(bytes: Uint8Array, entry: VaultEntry): Promise<void> {
     if ((await cryptography.computeSha256(bytes)) !== entry.sha256) {
@@ -62,17 +64,28 @@ export function createVaultMoveOut(dependencies: Dependencies): VaultMoveOut {
     return { storage: "private", assetUri: file.path };
   }
 
+  /** A photo record alone is no proof: it can be left from the move in and point to the deleted asset. */
+  async function isRestored(entry: VaultEntry): Promise<boolean> {
+    const record = photoStore.getRecord(entry.photo.id);
+    const bytes = record && (await photoFileService.readPhoto(record).catch(() => undefined));
+    return bytes !== undefined && (await cryptography.computeSha256(bytes)) === entry.sha256;
+  }
+
   async function finishMove(entry: VaultEntry): Promise<void> {
     const { photo, folder, sha256 } = entry;
-    if (!photoStore.getRecord(photo.id)) {
+    if (!(await isRestored(entry))) {
       const location = await restoreFile(entry).catch(async (error: unknown) => {
         await vaultFiles.setEntryState(entry, "moving-out", "stored");
         throw error;
       });
       if (folder) {
-        folderStore.putRecords([{ ...(folderStore.getRecord(folder.id) ?? folder), inVault: false }]);
+        vaultFolders.restoreFolder(folder);
       }
-      photoService.addPhotos(photo.folderId, [{ ...photo, ...location, sha256 }]);
+      if (photoStore.getRecord(photo.id)) {
+        photoStore.updateRecord(photo.id, { ...location, sha256 });
+      } else {
+        photoService.addPhotos(photo.folderId, [{ ...photo, ...location, sha256 }]);
+      }
     }
     await database.flushChanges();
     await vaultFiles.deleteEntry(entry, "moving-out");

@@ -3,6 +3,7 @@ import type { CoreServices } from "@/services/core-services";
 import type { Stores } from "@/store/stores";
 import { createVaultContents, type VaultContents } from "./vault-contents";
 import { createVaultFiles } from "./vault-files";
+import { createVaultFolders } from "./vault-folders";
 import { createVaultLock, type VaultLock } from "./vault-lock";
 import { createVaultMoveIn, type VaultMoveIn } from "./vault-move-in";
 import { createVaultMoveOut, type VaultMoveOut } from "./vault-move-out";
@@ -16,7 +17,12 @@ export interface VaultServices {
 
 export function createVaultServices(coreDependencies: Platform & Stores & CoreServices): VaultServices {
   const vaultLock = createVaultLock(coreDependencies);
-  const dependencies = { ...coreDependencies, vaultLock, vaultFiles: createVaultFiles(coreDependencies) };
+  const dependencies = {
+    ...coreDependencies,
+    vaultLock,
+    vaultFiles: createVaultFiles(coreDependencies),
+    vaultFolders: createVaultFolders(coreDependencies),
+  };
   return {
     vaultContents: createVaultContents(dependencies),
     vaultLock,

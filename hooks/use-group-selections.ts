@@ -19,6 +19,7 @@ export interface EditableSelection extends GroupSelection, PhotoGroup {
 }
 
 export interface GroupSelections {
+  kind: GroupKind;
   selections: EditableSelection[];
   reportPhotoIds: ReadonlySet<string>;
   unscannedCount: number;
@@ -48,6 +49,7 @@ export function useGroupSelections(kind: GroupKind): GroupSelections {
   }
 
   return {
+    kind,
     reportPhotoIds,
     selections: GROUP_FINDERS[kind](photos).map((group) => ({
       ...group,

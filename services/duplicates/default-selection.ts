@@ -6,14 +6,19 @@ import { getPixelCount, hasSameAspectRatio } from "@/utils/size";
 export type MatchKind = "exact" | "smaller" | "similar";
 export type ProtectionReason = "inReport" | "captioned" | "stamped" | "derived" | "onlyLibraryCopy";
 
+/** A resized copy keeps the capture time, loses it, or loses its subseconds. Any other time is another exposure. */
+function isSameExposure(photo: Photo, keeper: Photo): boolean {
+  const localTime = photo.takenAt?.replace(/(Z|[+-]\d\d:\d\d)$/, "") ?? "";
+  return (keeper.takenAt ?? "").startsWith(localTime);
+}
+
 export function getMatchKind(photo: Photo, keeper: Photo): MatchKind {
   if (photo.sha256 !== null && photo.sha256 === keeper.sha256) {
     return "exact";
   }
-  // A resized copy keeps the capture time or loses it. Another time means another exposure.
-  const isSameExposure =
-    !photo.takenAt || !keeper.takenAt || photo.takenAt.slice(0, 19) === keeper.takenAt.slice(0, 19);
-  return isSameExposure && getPixelCount(photo) < getPixelCount(keeper) && hasSameAspectRatio(photo, keeper)
+  return isSameExposure(photo, keeper) &&
+    getPixelCount(photo) < getPixelCount(keeper) &&
+    hasSameAspectRatio(photo, keeper)
     ? "smaller"
     : "similar";
 }

@@ -1,3 +1,4 @@
+import { clamp } from "lodash-es";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -31,6 +32,8 @@ export function GroupPhotoCard({
   const isKeeper = photo.id === selection.keeper.id;
   const isSelected = selection.selectedPhotos.includes(photo);
   const protectionReason = !isKeeper && getProtectionReason(photo, selection.keeper, groups.reportPhotoIds);
+  // In a burst, confirming the suggested keeper selects the other frames.
+  const hasActions = !isKeeper || groups.kind === "bursts";
 
   return (
     <Card
@@ -38,10 +41,10 @@ export function GroupPhotoCard({
       aria-label={photo.displayName}
       className={mergeClassNames("mb-2 border-2", isKeeper ? "border-accent" : "border-card")}
     >
-      <View className="h-52 bg-fill">
+      <View className="w-full bg-fill" style={{ aspectRatio: clamp(photo.width / photo.height, 1, 2) }}>
         <PhotoImage photo={photo} variant="uncached" contentFit="contain" />
       </View>
-      <View className="gap-1 px-3 pt-3">
+      <View className="gap-1 p-3">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <AppText variant="headline" className="max-w-full">
             {photo.displayName}
@@ -59,27 +62,29 @@ export function GroupPhotoCard({
           {[formatBytes(photo.bytes), isolateLeftToRight(`${photo.width} × ${photo.height}`), folder?.name].join(" · ")}
         </AppText>
       </View>
-      <View className="flex-row flex-wrap justify-between">
-        <Button
-          variant="plain"
-          isCompact
-          label={t("cleanup.keepThis")}
-          onPress={() => groups.setKeeper(selection, photo)}
-        />
-        {!isKeeper && (
-          <Touchable
-            role="checkbox"
-            aria-checked={isSelected}
-            className="min-h-11 flex-row items-center gap-2 px-3"
-            onPress={() => groups.togglePhoto(selection, photo)}
-          >
-            <AppText variant="callout" tone={isSelected ? "danger" : "foreground"} className="font-semibold">
-              {t("common.delete")}
-            </AppText>
-            <CheckMark isChecked={isSelected} className={isSelected ? "border-danger bg-danger" : undefined} />
-          </Touchable>
-        )}
-      </View>
+      {hasActions && (
+        <View className="-mt-3 flex-row flex-wrap justify-between">
+          <Button
+            variant="plain"
+            isCompact
+            label={t("cleanup.keepThis")}
+            onPress={() => groups.setKeeper(selection, photo)}
+          />
+          {!isKeeper && (
+            <Touchable
+              role="checkbox"
+              aria-checked={isSelected}
+              className="min-h-11 flex-row items-center gap-2 px-3"
+              onPress={() => groups.togglePhoto(selection, photo)}
+            >
+              <AppText variant="callout" tone={isSelected ? "danger" : "foreground"} className="font-semibold">
+                {t("common.delete")}
+              </AppText>
+              <CheckMark isChecked={isSelected} className={isSelected ? "border-danger bg-danger" : undefined} />
+            </Touchable>
+          )}
+        </View>
+      )}
     </Card>
   );
 }

@@ -17,6 +17,7 @@ import { useServices } from "@/lib/app-context";
 import { showBatchResult } from "@/lib/batch-result";
 import { confirmAction } from "@/lib/overlays";
 import { hasErrorCode } from "@/models/app-error";
+import { AbortError } from "@/utils/job";
 import { GroupPhotoCard } from "./group-photo-card";
 
 export function PhotoGroupsTab({ kind }: { kind: GroupKind }): ReactNode {
@@ -48,9 +49,12 @@ export function PhotoGroupsTab({ kind }: { kind: GroupKind }): ReactNode {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await duplicateRemover.deleteSelections(selections).then(regroupPhotos, (error: unknown) => {
-        // A refused prompt changes nothing, so the user's ticks stay.
-        if (!hasErrorCode(error, "photos.errors.nothingDeleted")) {
+      const deletion = runJob(t("cleanup.scanning"), (options) =>
+        duplicateRemover.deleteSelections(selections, options),
+      );
+      await deletion.then(regroupPhotos, (error: unknown) => {
+        // Cancelling or refusing the prompt changes nothing, so the user's ticks stay.
+        if (!(error instanceof AbortError) && !hasErrorCode(error, "photos.errors.nothingDeleted")) {
           regroupPhotos();
         }
         throw error;

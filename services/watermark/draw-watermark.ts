@@ -10,10 +10,13 @@ const MARGIN_RATIO = 0.03;
 const FONT_SIZE_PER_SCALE = 0.25;
 const FONT_SHRINK_FACTOR = 0.85;
 
-/** The values of Skia's TextAlign, TextDirection and FontWeight enums. */
+/** The values of Skia's TextAlign, TextDirection, FontWeight, FilterMode and MipmapMode enums. */
 const TEXT_ALIGN = { left: 0, right: 1, center: 2 };
 const TEXT_DIRECTION = { rtl: 0, ltr: 1 };
 const BOLD_FONT_WEIGHT = 700;
+const LINEAR_FILTER = 1;
+const LINEAR_MIPMAP = 2;
+
 const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\u0590-\u08ff]/u;
 
 /** `x` and `y` are fractions of the space that the mark leaves free. */
@@ -39,7 +42,7 @@ function getOrigin(markSize: Size, photoSize: Size, preset: WatermarkPreset): { 
   return { x: margin + x * (area.width - markSize.width), y: margin + y * (area.height - markSize.height) };
 }
 
-export function createTextWatermark(skia: SkiaApi, textEngine: TextEngine, preset: WatermarkPreset): DrawWatermark {
+export function createTextWatermark(textEngine: TextEngine, preset: WatermarkPreset): DrawWatermark {
   const text = normalizeName(preset.text ?? "");
 
   /** Wraps the text to `area`, with a smaller font if it is still too tall. */
@@ -82,18 +85,14 @@ export function createLogoWatermark(skia: SkiaApi, logoBytes: Uint8Array, preset
     runWithSkiaImage(skia, logoBytes, (logo) => {
       const markSize = scaleToFit({ width: logo.width(), height: logo.height() }, scaleSize(photoSize, preset.scale));
       const { x, y } = getOrigin(markSize, photoSize, preset);
-      const sourceRect = skia.XYWHRect(0, 0, logo.width(), logo.height());
       const paint = skia.Paint();
       paint.setAlphaf(preset.opacity);
-      // B = C = 1/3 is the Mitchell filter.
-      canvas.drawImageRectCubic(
-        logo,
-        sourceRect,
-        skia.XYWHRect(x, y, markSize.width, markSize.height),
-        1 / 3,
-        1 / 3,
-        paint,
-      );
+      canvas.save();
+      canvas.translate(x, y);
+      canvas.scale(markSize.width / logo.width(), markSize.height / logo.height());
+      // Mipmaps keep the thin lines of a large logo. The phone's drawImageRect methods disable them.
+      canvas.drawImageOptions(logo, 0, 0, LINEAR_FILTER, LINEAR_MIPMAP, paint);
+      canvas.restore();
       paint.dispose();
     });
 }

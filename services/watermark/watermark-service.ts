@@ -7,8 +7,10 @@ import type { CoreServices } from "@/services/core-services";
 import { isUprightJpeg, readImageMetadata } from "@/services/imaging/image-metadata";
 import { validatePixelCount } from "@/services/imaging/image-renderer";
 import { composeJpeg } from "@/services/imaging/skia-image";
+import { readRgbProfile, writeColorProfile } from "@/services/metadata/jpeg/color-profile";
 import { writeCaptureMetadata } from "@/services/metadata/jpeg/write-capture-metadata";
 import { createFileName } from "@/services/naming/file-names";
+import { normalizeName } from "@/services/naming/photo-names";
 import { validateText } from "@/services/naming/text-limits";
 import { type BatchResult, runBatch } from "@/services/photos/run-batch";
 import type { Stores } from "@/store/stores";
@@ -18,7 +20,7 @@ import { createLogoWatermark, createTextWatermark, type DrawWatermark } from "./
 export const WATERMARK_JPEG_QUALITY = 0.92;
 
 export interface WatermarkService {
-  /** Draws on the upright image `imageBytes` with the code that draws the copies. */
+  /** Draws on the upright JPEG `imageBytes` with the code that draws the copies. */
   renderPreview(imageBytes: Uint8Array, preset: WatermarkPreset): Promise<Uint8Array>;
   /** Adds a copy of each photo to its folder and remembers `preset`. */
   watermarkPhotos(
@@ -34,10 +36,10 @@ type Dependencies = Pick<Platform, "cryptography" | "fileSystem" | "graphics"> &
   Pick<CoreServices, "entitlementService" | "photoFileService" | "photoService">;
 
 export function validatePreset(preset: WatermarkPreset): AppError | null {
-  if (!(preset.kind === "logo" ? preset.logoUri : preset.text?.trim())) {
+  if (!(preset.kind === "logo" ? preset.logoUri : normalizeName(preset.text ?? ""))) {
     return new AppError("watermark.errors.empty", `preset has no ${preset.kind}`);
   }
-  return validateText(preset.text ?? "", WATERMARK_TEXT_LIMIT);
+  return preset.kind === "logo" ? null : validateText(preset.text ?? "", WATERMARK_TEXT_LIMIT);
 }
 
 export function createWatermarkService({
@@ -53,14 +55,13 @@ export function createWatermarkService({
   async function loadWatermark(preset: WatermarkPreset): Promise<DrawWatermark> {
     entitlementService.assertFeatureAccess("watermark");
     throwIfError(validatePreset(watermarkPresetSchema.parse(preset)));
-    const skia = await graphics.loadSkia();
     return preset.kind === "logo" && preset.logoUri
-      ? createLogoWatermark(skia, await fileSystem.readFile(toDocumentRef(preset.logoUri)), preset)
-      : createTextWatermark(skia, await graphics.loadTextEngine(), preset);
+      ? createLogoWatermark(await graphics.loadSkia(), await fileSystem.readFile(toDocumentRef(preset.logoUri)), preset)
+      : createTextWatermark(await graphics.loadTextEngine(), preset);
   }
 
   /** Skia cannot decode HEIC and may ignore the EXIF orientation, so only an upright JPEG skips the resizer. */
-  async function readUprightImage(photo: Photo): Promise<Uint8Array> {
+  async function readUprightJpeg(photo: Photo): Promise<Uint8Array> {
     throwIfError(validatePixelCount(photo));
     const bytes = await photoFileService.readPhoto(photo);
     return isUprightJpeg(bytes)
@@ -68,13 +69,19 @@ export function createWatermarkService({
       : (await photoFileService.renderPhoto(photo, { bounds: null, quality: 0.97 })).bytes;
   }
 
+  /**
+   * On a phone Skia's CPU surface has no color space, so it would drop a Display P3 profile without converting the
+   * pixels. The profile therefore bypasses Skia.
+   */
+  async function drawOnJpeg(bytes: Uint8Array, drawWatermark: DrawWatermark): Promise<Uint8Array> {
+    const profile = readRgbProfile(bytes);
+    const untaggedBytes = profile.length > 0 ? writeColorProfile(bytes, []) : bytes;
+    const jpeg = composeJpeg(await graphics.loadSkia(), untaggedBytes, WATERMARK_JPEG_QUALITY, drawWatermark);
+    return writeColorProfile(jpeg, profile);
+  }
+
   async function createCopy(photo: Photo, drawWatermark: DrawWatermark, displayName: string): Promise<void> {
-    const jpeg = composeJpeg(
-      await graphics.loadSkia(),
-      await readUprightImage(photo),
-      WATERMARK_JPEG_QUALITY,
-      drawWatermark,
-    );
+    const jpeg = await drawOnJpeg(await readUprightJpeg(photo), drawWatermark);
     // A watermarked copy is made for publication, so it carries no position.
     const bytes = writeCaptureMetadata(jpeg, { takenAt: photo.takenAt, lat: null, lon: null });
     const originalName = createFileName(displayName, "jpg");
@@ -94,8 +101,7 @@ export function createWatermarkService({
   }
 
   return {
-    renderPreview: async (imageBytes, preset) =>
-      composeJpeg(await graphics.loadSkia(), imageBytes, WATERMARK_JPEG_QUALITY, await loadWatermark(preset)),
+    renderPreview: async (imageBytes, preset) => drawOnJpeg(imageBytes, await loadWatermark(preset)),
     async watermarkPhotos(photoIds, preset, getCopyName, options = {}) {
       const drawWatermark = await loadWatermark(preset);
       watermarkPresetStore.updateState(preset);

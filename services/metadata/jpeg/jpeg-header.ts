@@ -21,6 +21,7 @@ export const SEGMENT_TYPES = {
   exif: { marker: JPEG_MARKERS.app1, identifier: "Exif\0\0" },
   xmp: { marker: JPEG_MARKERS.app1, identifier: "http://ns.adobe.com/xap/1.0/\0" },
   extendedXmp: { marker: JPEG_MARKERS.app1, identifier: "http://ns.adobe.com/xmp/extension/\0" },
+  icc: { marker: JPEG_MARKERS.app2, identifier: "ICC_PROFILE\0" },
   mpf: { marker: JPEG_MARKERS.app2, identifier: "MPF\0" },
   photoshop: { marker: JPEG_MARKERS.app13, identifier: "Photoshop 3.0\0" },
 } satisfies Record<string, SegmentType>;

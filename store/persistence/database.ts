@@ -1,11 +1,11 @@
-import { noop } from "lodash-es";
+import { noop, sumBy } from "lodash-es";
 import type { ZodType } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { AppError } from "@/models/app-error";
 import type { KeyValueStore } from "@/platform/key-value-store";
-import { loadShards } from "./load-shards";
+import { loadShards, moveCorruptValues } from "./load-shards";
 import { migrateShards, type Migration, MIGRATIONS } from "./migrations";
-import { type RecordChange, SHARD_KEY_PREFIX } from "./shards";
+import { listShards, type RecordChange, SHARD_KEY_PREFIX } from "./shards";
 import { createWriteQueue } from "./write-queue";
 
 const QUARANTINE_KEY_PREFIX = `${SHARD_KEY_PREFIX}quarantine/`;
@@ -26,13 +26,28 @@ export interface Database {
   flushChanges(): Promise<void>;
 }
 
+function createWriteError(cause: unknown): AppError {
+  return new AppError("storage.errors.writeFailed", "Writing to keyValueStore failed", { cause });
+}
+
 export async function openDatabase(
   keyValueStore: KeyValueStore,
   migrations: Migration[] = MIGRATIONS,
 ): Promise<Database> {
-  const { shards, recoveredTransaction, corruptValueCount } = await loadShards(keyValueStore);
+  const loadedShards = await loadShards(keyValueStore);
+  const { shards, recoveredTransaction, corruptEntries, movedValueCount } = loadedShards;
+  // This throws for a newer format, so it precedes every write.
+  const { migratedShards, migrationChanges } = migrateShards(shards, migrations);
+  await moveCorruptValues(keyValueStore, loadedShards).catch((cause: unknown) => {
+    throw createWriteError(cause);
+  });
+
   const writeQueue = createWriteQueue(keyValueStore, shards, recoveredTransaction);
-  let quarantinedCount = [...shards.keys()].filter((key) => key.startsWith(QUARANTINE_KEY_PREFIX)).length;
+  const corruptValueCount = movedValueCount + corruptEntries.length;
+  let quarantinedCount = sumBy(
+    listShards(migratedShards, QUARANTINE_KEY_PREFIX),
+    ([, shard]) => Object.keys(shard).length,
+  );
   const statusStore = createStore<DatabaseStatus>(() => ({
     hasWriteFailed: false,
     unreadableCount: corruptValueCount + quarantinedCount,
@@ -44,7 +59,7 @@ export async function openDatabase(
       statusStore.setState({ hasWriteFailed: false });
     } catch (cause) {
       statusStore.setState({ hasWriteFailed: true });
-      throw new AppError("storage.errors.writeFailed", "Writing to keyValueStore failed", { cause });
+      throw createWriteError(cause);
     }
   }
 
@@ -56,20 +71,16 @@ export async function openDatabase(
 
   function quarantineRecord(shardKey: string, recordId: string, record: unknown): void {
     writeChanges([
-      [`${QUARANTINE_KEY_PREFIX}${quarantinedCount}`, recordId, { shardKey, record }],
+      [shardKey.replace(SHARD_KEY_PREFIX, QUARANTINE_KEY_PREFIX), `${quarantinedCount}/${recordId}`, { record }],
       [shardKey, recordId, null],
     ]);
     quarantinedCount++;
     statusStore.setState({ unreadableCount: corruptValueCount + quarantinedCount });
   }
 
-  // Migrating a copy keeps migrated records out of the recovered transaction, which predates them.
-  const migratedShards = new Map([...shards].map(([key, shard]) => [key, { ...shard }]));
-  writeChanges(migrateShards(migratedShards, migrations));
-
   function loadRecords<Value>(shardKeyPrefix: string, schema: ZodType<Value>): Map<string, Value> {
     const records = new Map<string, Value>();
-    for (const [shardKey, shard] of [...migratedShards].filter(([key]) => key.startsWith(shardKeyPrefix))) {
+    for (const [shardKey, shard] of listShards(migratedShards, shardKeyPrefix)) {
       for (const [recordId, record] of Object.entries(shard)) {
         const result = schema.safeParse(record);
         if (result.success) {
@@ -82,5 +93,6 @@ export async function openDatabase(
     return records;
   }
 
+  writeChanges(migrationChanges);
   return { statusStore, loadRecords, writeChanges, flushChanges };
 }

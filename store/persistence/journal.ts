@@ -1,4 +1,5 @@
 import { range } from "lodash-es";
+import { z } from "zod";
 import type { KeyValuePair, KeyValueStore } from "@/platform/key-value-store";
 import { KEY_PREFIX, type RecordChange } from "./shards";
 
@@ -6,6 +7,9 @@ export const JOURNAL_KEY_PREFIX = `${KEY_PREFIX}journal/`;
 /** Holds the chunk count. The journal is valid only while this key exists. */
 const COMMIT_KEY = `${JOURNAL_KEY_PREFIX}commit`;
 const CHUNK_LENGTH = 200_000;
+
+const chunkCountSchema = z.coerce.number().int().positive();
+const chunkSchema = z.array(z.tuple([z.string(), z.string(), z.unknown()]));
 
 function serializeChunks(changes: RecordChange[]): KeyValuePair[] {
   const chunks: string[][] = [];
@@ -35,10 +39,12 @@ export async function deleteJournal(keyValueStore: KeyValueStore, chunkKeys: str
   await keyValueStore.deleteEntries(chunkKeys);
 }
 
-/** Returns the changes of a committed journal. Throws if a chunk is missing or corrupt. */
+/** Returns the changes of a committed journal. Throws if a value is missing or corrupt. */
 export function parseJournal(storedValues: ReadonlyMap<string, string>): RecordChange[] {
-  const chunkCount = Number(storedValues.get(COMMIT_KEY) ?? 0);
-  return range(chunkCount).flatMap((index): RecordChange[] =>
-    JSON.parse(storedValues.get(`${JOURNAL_KEY_PREFIX}${index}`) ?? ""),
+  if (!storedValues.has(COMMIT_KEY)) {
+    return [];
+  }
+  return range(chunkCountSchema.parse(storedValues.get(COMMIT_KEY))).flatMap((index) =>
+    chunkSchema.parse(JSON.parse(storedValues.get(`${JOURNAL_KEY_PREFIX}${index}`) ?? "")),
   );
 }

@@ -1,5 +1,5 @@
 import { attempt, isError, isPlainObject } from "lodash-es";
-import type { KeyValueStore } from "@/platform/key-value-store";
+import type { KeyValuePair, KeyValueStore } from "@/platform/key-value-store";
 import { JOURNAL_KEY_PREFIX, parseJournal } from "./journal";
 import { applyChanges, KEY_PREFIX, SHARD_KEY_PREFIX, type ShardMap } from "./shards";
 import type { Transaction } from "./write-queue";
@@ -9,10 +9,13 @@ const CORRUPT_KEY_PREFIX = `${KEY_PREFIX}corrupt/`;
 interface LoadedShards {
   shards: ShardMap;
   recoveredTransaction: Transaction | null;
-  corruptValueCount: number;
+  /** The values that failed to parse in this load. */
+  corruptEntries: KeyValuePair[];
+  /** The number of values that earlier launches moved to a corrupt key. */
+  movedValueCount: number;
 }
 
-/** Reads every shard and replays the journal. A value that is not valid JSON moves, unchanged, to a key of its own. */
+/** Reads every shard and replays the journal in memory. It writes nothing. */
 export async function loadShards(keyValueStore: KeyValueStore): Promise<LoadedShards> {
   const storedValues = new Map(await keyValueStore.readEntries(KEY_PREFIX));
   const listKeys = (prefix: string): string[] => [...storedValues.keys()].filter((key) => key.startsWith(prefix));
@@ -38,13 +41,21 @@ export async function loadShards(keyValueStore: KeyValueStore): Promise<LoadedSh
     recoveredTransaction = { changes, journalKeys };
   }
 
-  const previousCorruptCount = listKeys(CORRUPT_KEY_PREFIX).length;
+  return {
+    shards,
+    recoveredTransaction,
+    corruptEntries: corruptKeys.map((key) => [key, storedValues.get(key) ?? ""]),
+    movedValueCount: listKeys(CORRUPT_KEY_PREFIX).length,
+  };
+}
+
+/** Moves each corrupt value, unchanged, to a key that no store writes. */
+export async function moveCorruptValues(
+  keyValueStore: KeyValueStore,
+  { corruptEntries, movedValueCount }: LoadedShards,
+): Promise<void> {
   await keyValueStore.writeEntries(
-    corruptKeys.map((key, index) => [
-      `${CORRUPT_KEY_PREFIX}${previousCorruptCount + index}/${key}`,
-      storedValues.get(key) ?? "",
-    ]),
+    corruptEntries.map(([key, value], index) => [`${CORRUPT_KEY_PREFIX}${movedValueCount + index}/${key}`, value]),
   );
-  await keyValueStore.deleteEntries(corruptKeys);
-  return { shards, recoveredTransaction, corruptValueCount: previousCorruptCount + corruptKeys.length };
+  await keyValueStore.deleteEntries(corruptEntries.map(([key]) => key));
 }

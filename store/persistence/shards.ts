@@ -19,6 +19,10 @@ export function getShardIndex(recordId: string, shardCount: number): number {
   return (hash >>> 0) % shardCount;
 }
 
+export function listShards(shards: ShardMap, keyPrefix: string): [shardKey: string, shard: Shard][] {
+  return [...shards].filter(([shardKey]) => shardKey.startsWith(keyPrefix));
+}
+
 export function applyChanges(shards: ShardMap, changes: RecordChange[]): void {
   for (const [shardKey, recordId, record] of changes) {
     const shard = shards.get(shardKey) ?? {};

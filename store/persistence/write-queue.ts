@@ -15,6 +15,10 @@ export interface WriteQueue {
   flushChanges(): Promise<void>;
 }
 
+function getChangeKey([shardKey, recordId]: RecordChange): string {
+  return `${shardKey}/${recordId}`;
+}
+
 /** `recoveredTransaction` is one that an earlier process journaled. It is written before anything else. */
 export function createWriteQueue(
   keyValueStore: KeyValueStore,
@@ -25,8 +29,11 @@ export function createWriteQueue(
   const queuedChanges = new Map<string, RecordChange>();
   let unfinishedTransaction = recoveredTransaction;
 
+  function enqueueChanges(changes: RecordChange[]): void {
+    changes.forEach((change) => queuedChanges.set(getChangeKey(change), change));
+  }
+
   async function writeTransaction(transaction: Transaction): Promise<void> {
-    // After a failure the same transaction is retried first, so that a committed journal is never overwritten.
     unfinishedTransaction = transaction;
     const dirtyKeys = uniq(transaction.changes.map(([shardKey]) => shardKey));
     if (dirtyKeys.length > 1) {
@@ -42,9 +49,20 @@ export function createWriteQueue(
     unfinishedTransaction = null;
   }
 
+  /** A later change of the same record wins, so a value that the store rejects does not block the queue for good. */
+  async function requeueTransaction({ changes }: Transaction): Promise<void> {
+    // A write of the commit key that rejected may still have taken effect.
+    await deleteJournal(keyValueStore, []);
+    enqueueChanges(changes.filter((change) => !queuedChanges.has(getChangeKey(change))));
+    unfinishedTransaction = null;
+  }
+
   async function writeQueuedChanges(): Promise<void> {
-    if (unfinishedTransaction) {
+    if (unfinishedTransaction?.journalKeys) {
+      // A committed journal must be finished before the next one overwrites it.
       await writeTransaction(unfinishedTransaction);
+    } else if (unfinishedTransaction) {
+      await requeueTransaction(unfinishedTransaction);
     }
     if (queuedChanges.size > 0) {
       const changes = [...queuedChanges.values()];
@@ -53,13 +71,5 @@ export function createWriteQueue(
     }
   }
 
-  return {
-    enqueueChanges(changes) {
-      for (const change of changes) {
-        const [shardKey, recordId] = change;
-        queuedChanges.set(`${shardKey}/${recordId}`, change);
-      }
-    },
-    flushChanges: () => runSerially(writeQueuedChanges),
-  };
+  return { enqueueChanges, flushChanges: () => runSerially(writeQueuedChanges) };
 }

@@ -18,9 +18,14 @@ export function truncateUtf8(text: string, maxBytes: number): string {
   return new TextDecoder().decode(bytes.subarray(0, end));
 }
 
-/** Upper-casing first maps "ß" to "ss" and the dotless "ı" to "i", which toLowerCase() alone does not. */
+/** The round trip maps "ẞ" and "ß" to "ss", and Turkish "İ" and "ı" to "i", which toLowerCase() alone does not. */
 export function foldCase(text: string): string {
-  return text.toUpperCase().toLowerCase().replaceAll("ς", "σ");
+  return text.toLowerCase().toUpperCase().toLowerCase().replaceAll("ς", "σ").replaceAll("i\u0307", "i");
+}
+
+/** Removes the soft hyphens, zero-width spaces, byte order marks and bidirectional marks that pasted text carries. */
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(/[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g, "");
 }
 
 /** Keeps a reference number or a pair of coordinates in order inside right-to-left text. */

@@ -12,7 +12,9 @@ export function createFileName(baseName: string, extension: string): string {
     .replace(/[\]}]/g, ")")
     .replace(/[',`^]/g, "")
     .replace(/^[. ]+/, "");
-  return `${truncateUtf8(safeName, BASE_NAME_MAX_BYTES).trim() || "ShotDocket"}.${extension}`;
+  const suffix = `.${extension}`;
+  const stem = safeName.toLowerCase().endsWith(suffix) ? safeName.slice(0, -suffix.length) : safeName;
+  return `${truncateUtf8(stem, BASE_NAME_MAX_BYTES).trim() || "ShotDocket"}${suffix}`;
 }
 
 export function getPhotoFileName(photo: Pick<Photo, "displayName" | "format">): string {

@@ -5,8 +5,8 @@ import { normalizeName, PHOTO_NAME_MAX_LENGTH, replaceForbiddenCharacters, valid
 
 export const PATTERN_TOKENS = ["folder", "date", "time", "seq"] as const;
 
-/** CJK keyboards type full-width braces. */
-const TOKEN_PATTERN = /[{｛]\s*(\w+)\s*[}｝]/g;
+/** CJK keyboards type full-width braces and letters. */
+const TOKEN_PATTERN = /[{｛]\s*([A-Za-zＡ-Ｚａ-ｚ]+)\s*[}｝]/g;
 
 export interface PatternValues {
   folderName: string;
@@ -22,7 +22,10 @@ function replaceTokens(pattern: string, { folderName, date, sequenceNumber }: Pa
     ["seq", String(sequenceNumber).padStart(3, "0")],
   ]);
   return normalizeName(
-    pattern.replace(TOKEN_PATTERN, (match, token: string) => replacements.get(token.toLowerCase()) ?? match),
+    normalizeName(pattern).replace(
+      TOKEN_PATTERN,
+      (match, token: string) => replacements.get(token.normalize("NFKC").toLowerCase()) ?? match,
+    ),
   );
 }
 

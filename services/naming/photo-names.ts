@@ -1,15 +1,18 @@
 import { AppError } from "@/models/app-error";
-import { foldCase, truncateCharacters } from "@/utils/text";
+import { foldCase, removeInvisibleCharacters, truncateCharacters } from "@/utils/text";
 import { validateText } from "./text-limits";
 
 export const PHOTO_NAME_MAX_LENGTH = 120;
 
 const FORBIDDEN_CHARACTERS = /[/\\:*?"<>|]/g;
-/** Control characters, and the zero-width space and bidirectional marks that pasted text carries. */
-const INVISIBLE_CHARACTERS = /[\p{Cc}\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/gu;
+/** Joiners shape Persian text and emoji, so they stay in a name, but alone they show nothing. */
+const BLANK_NAME = /^(?: |\u200c|\u200d)*$/;
 
 export function normalizeName(name: string): string {
-  return name.replace(/\s+/g, " ").replace(INVISIBLE_CHARACTERS, "").normalize("NFC").trim();
+  return removeInvisibleCharacters(name)
+    .replace(/[\s\p{Cc}]+/gu, " ")
+    .normalize("NFC")
+    .trim();
 }
 
 /** Two names conflict when their keys are equal. */
@@ -23,9 +26,9 @@ export function replaceForbiddenCharacters(text: string): string {
 
 export function validateNameLength(name: string, maxLength: number): AppError | null {
   const normalizedName = normalizeName(name);
-  return normalizedName
-    ? validateText(normalizedName, { maxLength })
-    : new AppError("names.errors.blank", "name is blank");
+  return BLANK_NAME.test(normalizedName)
+    ? new AppError("names.errors.blank", "name is blank")
+    : validateText(normalizedName, { maxLength });
 }
 
 export function validatePhotoName(name: string): AppError | null {
@@ -41,7 +44,7 @@ export function createNameAllocator(existingNames: readonly string[]): (name: st
   const lastSuffixByName = new Map<string, number>();
 
   return function allocateName(name) {
-    const baseName = truncateCharacters(normalizeName(name), PHOTO_NAME_MAX_LENGTH);
+    const baseName = truncateCharacters(normalizeName(name), PHOTO_NAME_MAX_LENGTH).trimEnd();
     let suffixNumber = lastSuffixByName.get(baseName) ?? 1;
     let candidate = baseName;
     while (usedKeys.has(getNameKey(candidate))) {

@@ -6,9 +6,9 @@ import { validateText } from "@/services/naming/text-limits";
 
 export type PhotoDetails = Pick<Photo, "displayName" | "caption" | "description" | "notes" | "tags">;
 
-/** Appends the tags in `text`, which Latin, Arabic or CJK commas separate, and drops repeats. */
+/** Appends the tags in `text`, which Latin, Arabic or CJK commas or semicolons separate, and drops repeats. */
 export function appendTags(tags: readonly string[], text: string): string[] {
-  const typedTags = text.split(/[,;،，、\n]/).map(normalizeName);
+  const typedTags = text.split(/[,;،؛，；、\n]/).map(normalizeName);
   return uniqBy([...tags, ...typedTags.filter(Boolean)], getNameKey);
 }
 

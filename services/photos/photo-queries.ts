@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from "lodash-es";
+import { groupBy } from "lodash-es";
 import { AppError } from "@/models/app-error";
 import type { Photo } from "@/models/photo";
 import { createNameAllocator } from "@/services/naming/photo-names";
@@ -23,15 +23,27 @@ export function getPhotoDate(photo: Photo): string {
   return photo.takenAt ?? photo.addedAt;
 }
 
-export function sortPhotosByTime(photos: readonly Photo[]): Photo[] {
-  return sortBy(photos, [(photo) => Date.parse(getPhotoDate(photo)), (photo) => photo.displayName]);
+/** Padding the numbers sorts "2" before "10". */
+const getNameSortKey = memoizeByReference((photo: Photo) =>
+  foldCase(photo.displayName.normalize("NFKD")).replace(/\d+/g, (digits) => digits.padStart(12, "0")),
+);
+
+function compareNames(first: Photo, second: Photo): number {
+  const firstKey = getNameSortKey(first);
+  const secondKey = getNameSortKey(second);
+  return Number(firstKey > secondKey) - Number(firstKey < secondKey);
 }
 
-/** Padding the numbers sorts "2" before "10". */
+/** Photos with the same time, such as undated ones from one import, sort by name. */
+export function sortPhotosByTime(photos: readonly Photo[]): Photo[] {
+  return photos
+    .map((photo) => ({ photo, time: Date.parse(getPhotoDate(photo)) }))
+    .sort((first, second) => first.time - second.time || compareNames(first.photo, second.photo))
+    .map(({ photo }) => photo);
+}
+
 export function sortPhotosByName(photos: readonly Photo[]): Photo[] {
-  return sortBy(photos, (photo) =>
-    foldCase(photo.displayName.normalize("NFKD")).replace(/\d+/g, (digits) => digits.padStart(12, "0")),
-  );
+  return [...photos].sort(compareNames);
 }
 
 /** Allocates names that are unique in a folder. The photos in `releasedPhotoIds` give their names up. */

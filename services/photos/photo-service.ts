@@ -68,7 +68,8 @@ export function createPhotoService({ clock, folderStore, photoStore, entitlement
         metadataEmbedded: photo.metadataEmbedded && isMetadataUnchanged,
       });
     },
-    movePhotos(photoIds, folderId) {
+    movePhotos(photoIds, requestedFolderId) {
+      const folderId = resolveFolderId(folderStore.getState(), requestedFolderId);
       const allocateName = createFolderNameAllocator(photoStore.getState(), folderId);
       const photos = photoStore.getRecords(photoIds).filter((photo) => photo.folderId !== folderId);
       photoStore.putRecords(

@@ -4,10 +4,11 @@ import { sortPhotosByTime } from "@/services/photos/photo-queries";
 import type { RecordMap } from "@/store/collection-store";
 import { normalizeDigits } from "@/utils/digits";
 import { memoizeByReference } from "@/utils/memoize-by-reference";
-import { foldCase } from "@/utils/text";
+import { foldCase, removeInvisibleCharacters } from "@/utils/text";
 
-/** Arabic vowel signs, tatweel and zero-width characters. Devanagari and kana marks change the word, so they stay. */
-const IGNORED_CHARACTERS = /[\u064b-\u065f]|\u0670|\u0640|[\u200b-\u200f]/g;
+/** Arabic vowel signs, tatweel and joiners. Devanagari and kana marks change the word, so they stay. */
+const IGNORED_CHARACTERS = /[\u064b-\u065f]|\u0670|\u0640|\u200c|\u200d/g;
+const TERM_SEPARATORS = /[\s,;"،؛、]+/;
 const PRINTABLE_ASCII = /^[ -~\n]*$/;
 
 export type SearchIndex = readonly { photo: Photo; text: string }[];
@@ -16,10 +17,12 @@ function normalizeSearchText(text: string): string {
   if (PRINTABLE_ASCII.test(text)) {
     return text.toLowerCase();
   }
-  const unaccentedText = deburr(foldCase(text).normalize("NFKD")).replace(IGNORED_CHARACTERS, "");
+  const unaccentedText = deburr(foldCase(removeInvisibleCharacters(text).normalize("NFKD")));
   return normalizeDigits(unaccentedText)
+    .replace(IGNORED_CHARACTERS, "")
+    .replace(/[‐‒–—−]/g, "-")
     .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"')
+    .replace(/[“”„«»]/g, '"')
     .replaceAll("ى", "ي")
     .replaceAll("ة", "ه")
     .normalize("NFC");
@@ -42,7 +45,7 @@ export function searchPhotos(
   folders: readonly { id: string; name: string }[],
   query: string,
 ): Photo[] {
-  const terms = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  const terms = normalizeSearchText(query).split(TERM_SEPARATORS).filter(Boolean);
   let matches = terms.length > 0 ? index : [];
   for (const term of terms) {
     const folderIds = new Set(

@@ -1,8 +1,10 @@
 import { DOMParser, onErrorStopParsing } from "@xmldom/xmldom";
-import ExifReader, { type ExpandedTags } from "exifreader";
-import { attempt, castArray, isError, round, uniq } from "lodash-es";
+import ExifReader, { type ExpandedTags, type XmpTag } from "exifreader";
+import { attempt, castArray, isError, round, uniqBy } from "lodash-es";
 import { AppError } from "@/models/app-error";
 import { type ImageFormat, type Photo, PHOTO_TEXT_LIMITS } from "@/models/photo";
+import { getNameKey, normalizeName } from "@/services/naming/photo-names";
+import { normalizeText } from "@/services/naming/text-limits";
 import type { Size } from "@/utils/size";
 import { truncateCharacters } from "@/utils/text";
 import { readBurstId } from "./burst-id";
@@ -23,6 +25,13 @@ function readTags(bytes: Uint8Array): ExpandedTags {
   return isError(tags) ? {} : tags;
 }
 
+/** A HEIF decoder applies the container's rotation and ignores the EXIF orientation. */
+function isTransposed({ file, exif }: ExpandedTags, format: ImageFormat): boolean {
+  return format === "heic" || format === "avif"
+    ? [90, 270].includes(Number(file?.Rotation?.value))
+    : [5, 6, 7, 8].includes(Number(exif?.Orientation?.value));
+}
+
 function readUprightSize(tags: ExpandedTags, format: ImageFormat): Size | null {
   const header = tags.pngFile ?? tags.gif ?? tags.file;
   const width = tags.riff?.ImageWidth?.value ?? header?.["Image Width"]?.value;
@@ -30,8 +39,7 @@ function readUprightSize(tags: ExpandedTags, format: ImageFormat): Size | null {
   if (!width || !height) {
     return null;
   }
-  const isTransposed = format !== "gif" && [5, 6, 7, 8].includes(Number(tags.exif?.Orientation?.value));
-  return isTransposed ? { width: height, height: width } : { width, height };
+  return isTransposed(tags, format) ? { width: height, height: width } : { width, height };
 }
 
 function readCaptureTime({ exif, xmp }: ExpandedTags): string | null {
@@ -43,6 +51,11 @@ function readCaptureTime({ exif, xmp }: ExpandedTags): string | null {
     ) ??
     parseCaptureTime(xmp?.DateTimeOriginal?.description) ??
     parseCaptureTime(xmp?.DateCreated?.description) ??
+    parseCaptureTime(
+      exif?.DateTimeDigitized?.description,
+      exif?.SubSecTimeDigitized?.description,
+      exif?.OffsetTimeDigitized?.description,
+    ) ??
     parseCaptureTime(xmp?.CreateDate?.description)
   );
 }
@@ -55,18 +68,30 @@ function readCoordinates({ gps }: ExpandedTags): Pick<Photo, "lat" | "lon"> {
   return isValid ? { lat: round(lat, 7), lon: round(lon, 7) } : { lat: null, lon: null };
 }
 
+/** The items of an XMP array, or the value of a simple property. */
+function listXmpValues(tag: XmpTag | undefined): string[] {
+  const items = Array.isArray(tag?.value) ? tag.value : castArray(tag ?? []);
+  return items.map((item) => item.description);
+}
+
 function readDescription({ xmp, iptc, exif }: ExpandedTags): string {
-  const description =
-    xmp?.description?.description || iptc?.["Caption/Abstract"]?.description || exif?.ImageDescription?.description;
-  return truncateCharacters(description?.trim() ?? "", PHOTO_TEXT_LIMITS.description);
+  // The first of XMP's language alternatives is the default one.
+  const descriptions = [
+    listXmpValues(xmp?.description)[0],
+    iptc?.["Caption/Abstract"]?.description,
+    // exifreader joins the padding after a NUL terminator to the text with a comma.
+    exif?.ImageDescription?.description.replace(/, \s*$/, ""),
+  ].map((description = "") => normalizeText(description));
+  return truncateCharacters(descriptions.find(Boolean) ?? "", PHOTO_TEXT_LIMITS.description);
 }
 
 function readKeywords({ xmp, iptc }: ExpandedTags): string[] {
-  const xmpKeywords = xmp?.subject?.value;
-  const keywordTags =
-    Array.isArray(xmpKeywords) && xmpKeywords.length > 0 ? xmpKeywords : castArray(iptc?.Keywords ?? []);
-  const keywords = keywordTags.map((tag) => truncateCharacters(tag.description.trim(), PHOTO_TEXT_LIMITS.tag));
-  return uniq(keywords.filter(Boolean)).slice(0, PHOTO_TEXT_LIMITS.tagCount);
+  const xmpKeywords = listXmpValues(xmp?.subject).map(normalizeName);
+  const iptcKeywords = castArray(iptc?.Keywords ?? []).map((tag) => normalizeName(tag.description));
+  const keywords = (xmpKeywords.some(Boolean) ? xmpKeywords : iptcKeywords)
+    .filter(Boolean)
+    .map((keyword) => truncateCharacters(keyword, PHOTO_TEXT_LIMITS.tag));
+  return uniqBy(keywords, getNameKey).slice(0, PHOTO_TEXT_LIMITS.tagCount);
 }
 
 /** `decodedSize` is the upright size that the system's decoder reports, if any. It takes precedence. */

@@ -1,9 +1,11 @@
 import { partition } from "lodash-es";
 import { AppError } from "@/models/app-error";
+import type { Photo } from "@/models/photo";
 import { toDocumentRef } from "@/platform/file-system";
 import type { Platform } from "@/platform/platform";
 import type { TempFileService } from "@/services/temp-files/temp-file-service";
 import type { Stores } from "@/store/stores";
+import { getIds } from "@/utils/get-ids";
 import { deleteAssets } from "./delete-assets";
 import type { PhotoFileService } from "./photo-file-service";
 
@@ -15,13 +17,16 @@ export interface PhotoDeletionService {
 }
 
 interface Dependencies
-  extends Pick<Platform, "fileSystem" | "photoLibrary" | "thumbnailCache">, Pick<Stores, "database" | "photoStore"> {
+  extends
+    Pick<Platform, "fileSystem" | "permissions" | "photoLibrary" | "thumbnailCache">,
+    Pick<Stores, "database" | "photoStore"> {
   photoFileService: PhotoFileService;
   tempFileService: TempFileService;
 }
 
 export function createPhotoDeletionService({
   fileSystem,
+  permissions,
   photoLibrary,
   thumbnailCache,
   database,
@@ -43,23 +48,33 @@ export function createPhotoDeletionService({
   async function deletePhotos(photoIds: readonly string[]): Promise<void> {
     const photos = photoStore.getRecords(photoIds);
     const [libraryPhotos, privatePhotos] = partition(photos, (photo) => photo.storage === "library");
+    const hasFullAccess = (await permissions.getPermission("photoLibrary")) === "granted";
     const { wasRefused, deletedAssetIds, missingAssetIds } = await deleteAssets(
       photoLibrary,
       libraryPhotos.map((photo) => photo.assetUri),
     );
-    const deletedUris = new Set(wasRefused ? deletedAssetIds : [...deletedAssetIds, ...missingAssetIds]);
+    // Without full access, a missing asset may only be hidden and still be on the device.
+    const deletedUris = new Set(
+      hasFullAccess && !wasRefused ? [...deletedAssetIds, ...missingAssetIds] : deletedAssetIds,
+    );
+    const isDeleted = (photo: Photo): boolean => deletedUris.has(photo.assetUri);
     try {
       for (const photo of wasRefused ? [] : privatePhotos) {
         await fileSystem.deleteFile(toDocumentRef(photo.assetUri));
         deletedUris.add(photo.assetUri);
       }
     } finally {
-      await removePhotoRecords(photos.filter((photo) => deletedUris.has(photo.assetUri)).map((photo) => photo.id));
+      await removePhotoRecords(getIds(photos.filter(isDeleted)));
     }
-    if (deletedUris.size < photos.length) {
-      const code = deletedUris.size === 0 ? "photos.errors.nothingDeleted" : "photos.errors.partlyDeleted";
-      throw new AppError(code, `${deletedUris.size} of ${photos.length} photos were deleted`);
+    if (photos.every(isDeleted)) {
+      return;
     }
+    const message = `${deletedUris.size} of ${photos.length} photos were deleted`;
+    if (deletedUris.size > 0) {
+      throw new AppError("photos.errors.partlyDeleted", message);
+    }
+    const hasHiddenAssets = !wasRefused && missingAssetIds.length > 0;
+    throw new AppError(hasHiddenAssets ? "photos.errors.missing" : "photos.errors.nothingDeleted", message);
   }
 
   return {

@@ -4,18 +4,16 @@ import { getLongEdge, getPixelCount } from "@/utils/size";
 
 const CAPTURE_TIME_TOLERANCE_MS = 5000;
 
-/** Returns the asset with the image's capture time, dimensions and byte size, provided that there is exactly one. */
-export async function findMatchingAsset(
+/** Returns the ids of the assets with the image's dimensions and byte size that the library dates in the range. */
+export async function findMatchingAssets(
   photoLibrary: PhotoLibrary,
-  image: Pick<Photo, "takenAt" | "width" | "height" | "bytes">,
-): Promise<string | null> {
-  if (!image.takenAt) {
-    return null;
-  }
-  const captureTime = Date.parse(image.takenAt);
+  image: Pick<Photo, "width" | "height" | "bytes">,
+  fromTime: number,
+  toTime = fromTime,
+): Promise<string[]> {
   const candidates = await photoLibrary.findAssetsByCaptureTime(
-    captureTime - CAPTURE_TIME_TOLERANCE_MS,
-    captureTime + CAPTURE_TIME_TOLERANCE_MS,
+    fromTime - CAPTURE_TIME_TOLERANCE_MS,
+    toTime + CAPTURE_TIME_TOLERANCE_MS,
   );
   const matchingIds: string[] = [];
   for (const { assetId, ...size } of candidates) {
@@ -29,5 +27,5 @@ export async function findMatchingAsset(
       matchingIds.push(assetId);
     }
   }
-  return matchingIds.length === 1 ? (matchingIds[0] ?? null) : null;
+  return matchingIds;
 }

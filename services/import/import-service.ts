@@ -11,13 +11,14 @@ import { assertFreeSpace } from "@/services/storage/disk-space";
 import type { TempFileService } from "@/services/temp-files/temp-file-service";
 import type { Stores } from "@/store/stores";
 import type { JobOptions } from "@/utils/job";
-import { findMatchingAsset } from "./asset-matching";
+import { findMatchingAssets } from "./asset-matching";
 import { getPickedFileName, readPickedImage } from "./picked-image";
 
 /** The picker copies every selected file into the cache before it returns. */
 const REQUIRED_FREE_BYTES = 20_000_000;
 /** Each batch costs one store update and one write. */
 const BATCH_SIZE = 10;
+const IMAGE_EXTENSION = /\.(jpe?g|jpe|jfif|hei[cf]|hif|png|webp|gif|avif)$/i;
 
 export interface ImportService {
   /** Opens the picker. Aborting keeps the photos that are already imported. */
@@ -35,7 +36,7 @@ interface Dependencies
 }
 
 function getDisplayName(fileName: string): string {
-  const baseName = normalizeName(fileName.replace(/\.[a-z]{3,4}$/i, ""));
+  const baseName = normalizeName(fileName.replace(IMAGE_EXTENSION, ""));
   return replaceForbiddenCharacters(baseName || fileName);
 }
 
@@ -67,10 +68,13 @@ export function createImportService({
       const { availability } = await photoLibrary.getAssetStatus(image.assetId);
       return { ...pickedCopy, assetId: availability === "missing" ? null : image.assetId };
     }
+    const { takenAt } = pickedCopy.metadata;
     // The query rejects without the library permission, which the picker does not need.
-    const assetId = await findMatchingAsset(photoLibrary, pickedCopy.metadata).catch(() => null);
-    if (!assetId) {
-      return { ...pickedCopy, assetId };
+    const [assetId, ...otherIds] = takenAt
+      ? await findMatchingAssets(photoLibrary, pickedCopy.metadata, Date.parse(takenAt)).catch(() => [])
+      : [];
+    if (!assetId || otherIds.length > 0) {
+      return { ...pickedCopy, assetId: null };
     }
     // Android's picker can zero the GPS bytes of its copy, so the position and the hash come from the asset.
     const bytes = await photoLibrary.readAsset(assetId);
@@ -106,7 +110,7 @@ export function createImportService({
     const result = await runBatch(images, getPickedFileName, options, async (image) => {
       const photo = await preparePhoto(image, unrecordedPhotos);
       unrecordedPhotos.push(photo);
-      // A private copy is recorded at once, so that a kill leaves no file without a record.
+      // A private copy is recorded at once, because nothing else refers to its file.
       if (photo.storage === "private" || unrecordedPhotos.length >= BATCH_SIZE) {
         photoService.addPhotos(folderId, unrecordedPhotos.splice(0));
       }

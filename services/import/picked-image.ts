@@ -6,7 +6,7 @@ import { type ImageMetadata, readImageMetadata } from "@/services/imaging/image-
 const MAX_FILE_MEGABYTES = 200;
 
 export function getPickedFileName(image: PickedImage): string {
-  return image.fileName ?? image.file.path.replace(/^.*\//, "");
+  return image.fileName || image.file.path.replace(/^.*\//, "");
 }
 
 /** Throws an AppError for a file that is too large, damaged or not an image. */

@@ -1,6 +1,7 @@
+import { maxTime } from "date-fns/constants";
 import type { Photo } from "@/models/photo";
 import type { Platform } from "@/platform/platform";
-import { findMatchingAsset } from "@/services/import/asset-matching";
+import { findMatchingAssets } from "@/services/import/asset-matching";
 import type { Stores } from "@/store/stores";
 
 type Dependencies = Pick<Platform, "cryptography" | "photoLibrary"> & Pick<Stores, "photoStore">;
@@ -10,10 +11,15 @@ export async function findUnrecordedAsset(
   { cryptography, photoLibrary, photoStore }: Dependencies,
   photo: Photo,
 ): Promise<string | null> {
-  const assetId = await findMatchingAsset(photoLibrary, photo);
-  if (!assetId || photoStore.listRecords().some(({ assetUri }) => assetUri === assetId)) {
-    return null;
+  // The library dates an image without a capture time by its save, which was after `addedAt`.
+  const assetIds = await (photo.takenAt
+    ? findMatchingAssets(photoLibrary, photo, Date.parse(photo.takenAt))
+    : findMatchingAssets(photoLibrary, photo, Date.parse(photo.addedAt), maxTime));
+  for (const assetId of assetIds) {
+    const isRecorded = photoStore.listRecords().some(({ assetUri }) => assetUri === assetId);
+    if (!isRecorded && (await cryptography.computeSha256(await photoLibrary.readAsset(assetId))) === photo.sha256) {
+      return assetId;
+    }
   }
-  const sha256 = await cryptography.computeSha256(await photoLibrary.readAsset(assetId));
-  return sha256 === photo.sha256 ? assetId : null;
+  return null;
 }

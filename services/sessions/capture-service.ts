@@ -3,9 +3,11 @@ import pLimit from "p-limit";
 import { AppError } from "@/models/app-error";
 import { UNFILED_FOLDER_ID } from "@/models/folder";
 import type { PendingCapture } from "@/models/session";
+import type { FileRef } from "@/platform/file-system";
 import type { Position } from "@/platform/location-tracker";
 import type { Platform } from "@/platform/platform";
 import type { Camera } from "@/platform/platform-views";
+import { findVisibleFolder } from "@/services/folders/folder-queries";
 import { formatCaptureTime, toWallClockDate } from "@/services/imaging/capture-time";
 import { readImageMetadata } from "@/services/imaging/image-metadata";
 import { createFileName } from "@/services/naming/file-names";
@@ -19,10 +21,11 @@ import { runInBackground } from "@/utils/run-in-background";
 import { findCameraOutput } from "./camera-output";
 import type { CapturePublisher } from "./capture-publisher";
 import type { SessionService } from "./session-service";
+import { getStagedFile, listStagedCaptures } from "./staged-captures";
 
 const REQUIRED_FREE_BYTES = 10_000_000;
 const MAX_POSITION_AGE_MS = 2 * 60 * 1000;
-/** For a capture whose session record is unreadable. */
+/** For a capture whose session or folder no longer exists. */
 const FALLBACK_PATTERN = "{date}_{time}";
 
 export interface CaptureService {
@@ -42,6 +45,10 @@ interface Dependencies
   tempFileService: TempFileService;
 }
 
+function throwSaveDeferred(cause: unknown): never {
+  throw new AppError("camera.errors.saveDeferred", "Saving a captured image failed", { cause });
+}
+
 export function createCaptureService({
   clock,
   cryptography,
@@ -55,9 +62,11 @@ export function createCaptureService({
   sessionService,
   tempFileService,
 }: Dependencies): CaptureService {
-  // iOS rejects overlapping captures, and numbers must follow the order of the taps.
-  const runSerially = pLimit(1);
-  /** Until a capture has a photo record, its only copy may be in the camera's cache directory. */
+  // iOS rejects overlapping captures.
+  const runInCameraQueue = pLimit(1);
+  // A second queue keeps the numbers in the order of the taps without delaying the next capture.
+  const runInSaveQueue = pLimit(1);
+  /** Until a capture is staged, its only copy may be in the camera's cache directory. */
   const leasesByCaptureId = new Map<string, TempFileLease>();
 
   function leaseCameraOutput(capture: PendingCapture): void {
@@ -76,16 +85,27 @@ export function createCaptureService({
     await releaseCameraOutput(capture);
   }
 
+  async function stageCapture(capture: PendingCapture, cameraFile: FileRef): Promise<void> {
+    await fileSystem.moveFile(cameraFile, getStagedFile(capture));
+    await releaseCameraOutput(capture);
+  }
+
   /** The number is assigned only here, once the file exists, so a failed capture leaves no gap. */
   async function recordCapture(capture: PendingCapture): Promise<void> {
-    const { id, takenAt, lat, lon } = capture;
+    const { id, takenAt } = capture;
     const file = getPrivatePhotoFile(id, "jpeg");
+    if (!(await fileSystem.getFileInfo(file))) {
+      // After this move, only the pending record refers to the file.
+      await database.flushChanges();
+      await fileSystem.moveFile(getStagedFile(capture), file);
+    }
     const bytes = await fileSystem.readFile(file);
+    const metadata = readImageMetadata(bytes);
     const sha256 = await cryptography.computeSha256(bytes);
     const session = sessionStore.getRecord(capture.sessionId);
     const folderId = session?.folderId ?? UNFILED_FOLDER_ID;
     const sequenceNumber = sessionService.getNextSequenceNumber(folderId);
-    const folderName = folderStore.getRecord(folderId)?.name ?? "";
+    const folderName = findVisibleFolder(folderStore.getState(), folderId)?.name ?? "";
     const displayName = expandPattern(session && folderName ? session.pattern : FALLBACK_PATTERN, {
       folderName,
       date: toWallClockDate(takenAt),
@@ -95,15 +115,15 @@ export function createCaptureService({
 
     photoService.addPhotos(folderId, [
       {
-        ...readImageMetadata(bytes),
+        ...metadata,
         id,
         storage: "private",
         assetUri: file.path,
         displayName,
         originalName,
         takenAt,
-        lat,
-        lon,
+        lat: capture.lat ?? metadata.lat,
+        lon: capture.lon ?? metadata.lon,
         sha256,
       },
     ]);
@@ -112,10 +132,13 @@ export function createCaptureService({
       photoCount: (session?.photoCount ?? 0) + 1,
     });
     pendingCaptureStore.updateRecord(id, { hasPhotoRecord: true });
-    await releaseCameraOutput(capture);
   }
 
-  async function runCapture(camera: Camera, sessionId: string, lastPosition: Position | null): Promise<void> {
+  async function captureImage(
+    camera: Camera,
+    sessionId: string,
+    lastPosition: Position | null,
+  ): Promise<PendingCapture> {
     await assertFreeSpace(fileSystem, REQUIRED_FREE_BYTES);
     const currentTime = clock.getCurrentTime();
     const position = lastPosition && currentTime - lastPosition.measuredAt <= MAX_POSITION_AGE_MS ? lastPosition : null;
@@ -134,31 +157,53 @@ export function createCaptureService({
       await discardCapture(capture);
       throw new AppError("camera.errors.captureFailed", "camera.captureImage rejected", { cause });
     });
-    try {
-      await fileSystem.moveFile(cameraFile, getPrivatePhotoFile(capture.id, "jpeg"));
-      await recordCapture(capture);
-    } catch (cause) {
-      throw new AppError("camera.errors.saveDeferred", `Recording capture ${capture.id} failed`, { cause });
-    }
+    await stageCapture(capture, cameraFile).catch(throwSaveDeferred);
+    return capture;
+  }
+
+  async function saveCapture(capture: PendingCapture): Promise<void> {
+    await recordCapture(capture).catch(throwSaveDeferred);
     await database.flushChanges();
     runInBackground("publishCapture", capturePublisher.publishCapture(capture.id, { isRetry: false }));
   }
 
-  async function recoverUnrecordedCapture(capture: PendingCapture): Promise<void> {
-    const file = getPrivatePhotoFile(capture.id, "jpeg");
-    if (!(await fileSystem.getFileInfo(file))) {
-      const cameraFile = await findCameraOutput(fileSystem, Date.parse(capture.takenAt));
-      if (!cameraFile) {
-        return discardCapture(capture);
-      }
-      await fileSystem.moveFile(cameraFile, file);
+  /** Stages the camera's image for `capture`, or discards `capture` if the camera never wrote one. */
+  async function claimCameraOutput(capture: PendingCapture): Promise<void> {
+    const fileInfo =
+      (await fileSystem.getFileInfo(getStagedFile(capture))) ??
+      (await fileSystem.getFileInfo(getPrivatePhotoFile(capture.id, "jpeg")));
+    if (fileInfo) {
+      return releaseCameraOutput(capture);
     }
-    await recordCapture(capture);
+    const cameraFile = await findCameraOutput(fileSystem, Date.parse(capture.takenAt));
+    await (cameraFile ? stageCapture(capture, cameraFile) : discardCapture(capture));
+  }
+
+  /** The shutter does not wait for its pending record, so a kill can leave the last image without one. */
+  async function stageUnclaimedCameraOutput(): Promise<void> {
+    const session = sessionService.getActiveSession();
+    const cameraFile = session && (await findCameraOutput(fileSystem, Date.parse(session.startedAt)));
+    if (cameraFile) {
+      await fileSystem.moveFile(cameraFile, getStagedFile({ sessionId: session.id, id: cryptography.createUuid() }));
+    }
   }
 
   function listCaptures({ hasPhotoRecord }: Pick<PendingCapture, "hasPhotoRecord">): PendingCapture[] {
     const captures = pendingCaptureStore.listRecords().filter((capture) => capture.hasPhotoRecord === hasPhotoRecord);
     return sortBy(captures, (capture) => Date.parse(capture.takenAt));
+  }
+
+  /** A capture that fails again stays pending for the next attempt and does not block the others. */
+  async function recoverUnrecordedCaptures(): Promise<void> {
+    for (const capture of listCaptures({ hasPhotoRecord: false })) {
+      await claimCameraOutput(capture).catch(noop);
+    }
+    await stageUnclaimedCameraOutput().catch(noop);
+    const stagedCaptures = await listStagedCaptures(fileSystem);
+    pendingCaptureStore.putRecords(stagedCaptures.filter(({ id }) => !pendingCaptureStore.getRecord(id)));
+    for (const capture of listCaptures({ hasPhotoRecord: false })) {
+      await recordCapture(capture).catch(noop);
+    }
   }
 
   listCaptures({ hasPhotoRecord: false }).forEach(leaseCameraOutput);
@@ -169,15 +214,15 @@ export function createCaptureService({
       if (!session) {
         throw new AppError("camera.errors.captureFailed", "No session is active");
       }
-      await runSerially(() => runCapture(camera, session.id, position));
+      // The save is queued before the camera queue advances, so a recovery never meets a capture in progress.
+      const { pendingSave } = await runInCameraQueue(async () => {
+        const capture = await captureImage(camera, session.id, position);
+        return { pendingSave: runInSaveQueue(saveCapture, capture) };
+      });
+      await pendingSave;
     },
     async recoverCaptures() {
-      // A capture that fails again stays pending for the next attempt and does not block the others.
-      await runSerially(async () => {
-        for (const capture of listCaptures({ hasPhotoRecord: false })) {
-          await recoverUnrecordedCapture(capture).catch(noop);
-        }
-      });
+      await runInCameraQueue(() => runInSaveQueue(recoverUnrecordedCaptures));
       await Promise.allSettled(
         listCaptures({ hasPhotoRecord: true }).map(({ id }) => capturePublisher.publishCapture(id, { isRetry: true })),
       );

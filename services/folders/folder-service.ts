@@ -1,10 +1,12 @@
-import { max } from "lodash-es";
+import { format } from "date-fns";
+import { max, uniqBy } from "lodash-es";
 import { AppError, throwIfError } from "@/models/app-error";
 import { type Folder, FOLDER_NAME_MAX_LENGTH, UNFILED_FOLDER_ID } from "@/models/folder";
 import type { Platform } from "@/platform/platform";
-import { getNameKey, normalizeName, validateNameLength } from "@/services/naming/photo-names";
+import { toWallClockDate } from "@/services/imaging/capture-time";
+import { createNameAllocator, getNameKey, normalizeName, validateNameLength } from "@/services/naming/photo-names";
 import type { PhotoDeletionService } from "@/services/photos/photo-deletion-service";
-import { getFolderPhotos } from "@/services/photos/photo-queries";
+import { getFolderPhotos, getPhotoDate } from "@/services/photos/photo-queries";
 import type { PhotoService } from "@/services/photos/photo-service";
 import type { SessionService } from "@/services/sessions/session-service";
 import type { Stores } from "@/store/stores";
@@ -18,9 +20,12 @@ export interface FolderService {
   setCoverPhoto(folderId: string, photoId: string): void;
   /** Photos that are not deleted move to Unfiled. A refused system prompt leaves the folder as it was. */
   deleteFolder(folderId: string, options: { deletePhotos: boolean }): Promise<void>;
+  /** Replaces each folder whose record was unreadable, so that its photos stay reachable. A photo's date names it. */
+  recoverFolders(): void;
 }
 
-interface Dependencies extends Pick<Platform, "clock" | "cryptography">, Pick<Stores, "folderStore" | "photoStore"> {
+interface Dependencies
+  extends Pick<Platform, "clock" | "cryptography">, Pick<Stores, "database" | "folderStore" | "photoStore"> {
   photoService: PhotoService;
   photoDeletionService: PhotoDeletionService;
   sessionService: SessionService;
@@ -29,6 +34,7 @@ interface Dependencies extends Pick<Platform, "clock" | "cryptography">, Pick<St
 export function createFolderService({
   clock,
   cryptography,
+  database,
   folderStore,
   photoStore,
   photoService,
@@ -49,20 +55,37 @@ export function createFolderService({
     return getFolderPhotos(photoStore.getState(), folderId).map((photo) => photo.id);
   }
 
+  function putFolder(id: string, name: string): Folder {
+    const folder: Folder = {
+      id,
+      name: normalizeName(name),
+      createdAt: new Date(clock.getCurrentTime()).toISOString(),
+      coverPhotoId: null,
+      inVault: false,
+      sortOrder: (max(folderStore.listRecords().map(({ sortOrder }) => sortOrder)) ?? 0) + 1,
+    };
+    folderStore.putRecords([folder]);
+    return folder;
+  }
+
+  function recoverFolders(): void {
+    if (database.statusStore.getState().unreadableCount === 0) {
+      return;
+    }
+    const allocateName = createNameAllocator(folderStore.listRecords().map((folder) => folder.name));
+    for (const photo of uniqBy(photoStore.listRecords(), "folderId")) {
+      if (photo.folderId !== UNFILED_FOLDER_ID && !folderStore.getRecord(photo.folderId)) {
+        putFolder(photo.folderId, allocateName(format(toWallClockDate(getPhotoDate(photo)), "yyyy-MM-dd")));
+      }
+    }
+  }
+
   return {
     validateFolderName,
+    recoverFolders,
     createFolder(name) {
       throwIfError(validateFolderName(name));
-      const folder: Folder = {
-        id: cryptography.createUuid(),
-        name: normalizeName(name),
-        createdAt: new Date(clock.getCurrentTime()).toISOString(),
-        coverPhotoId: null,
-        inVault: false,
-        sortOrder: (max(folderStore.listRecords().map(({ sortOrder }) => sortOrder)) ?? 0) + 1,
-      };
-      folderStore.putRecords([folder]);
-      return folder;
+      return putFolder(cryptography.createUuid(), name);
     },
     renameFolder(folderId, name) {
       throwIfError(validateFolderName(name, folderId));

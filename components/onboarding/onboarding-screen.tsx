@@ -1,5 +1,6 @@
 import { Image } from "expo-image";
 import { router } from "expo-router";
+import { noop } from "lodash-es";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -74,7 +75,8 @@ export function OnboardingScreen(): ReactNode {
 
   const requestAccess = useAction(async () => {
     for (const { kind } of PERMISSIONS) {
-      await permissions.requestPermission(kind);
+      // A request that fails must not block the onboarding. The next step offers it again.
+      await permissions.requestPermission(kind).catch(noop);
     }
     setStep("plans");
   });

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { isEqual, pick } from "lodash-es";
+import { difference, isEqual, pick } from "lodash-es";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
@@ -10,7 +10,7 @@ import { StackScreen } from "@/components/ui/stack-screen";
 import { TextField } from "@/components/ui/text-field";
 import { useAction } from "@/hooks/use-action";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
-import { useHasFeature } from "@/hooks/use-plan";
+import { useFeatureGate } from "@/hooks/use-feature-gate";
 import { useServices, useStores } from "@/lib/app-context";
 import { type Photo, PHOTO_TEXT_LIMITS } from "@/models/photo";
 import { PHOTO_NAME_MAX_LENGTH } from "@/services/naming/photo-names";
@@ -21,11 +21,12 @@ import { TagEditor, type TagInput } from "./tag-editor";
 function PhotoForm({ photo }: { photo: Photo }): ReactNode {
   const { t } = useTranslation();
   const { photoService } = useServices();
-  const canAddTags = useHasFeature("tags");
+  const runWithFeature = useFeatureGate();
   const savedTexts = pick(photo, "displayName", ...PHOTO_TEXT_FIELDS);
   const [texts, setTexts] = useState(savedTexts);
   const [tagInput, setTagInput] = useState<TagInput>({ tags: photo.tags, typedText: "" });
-  const details = { ...texts, tags: appendTags(tagInput.tags, canAddTags ? tagInput.typedText : "") };
+  const details = { ...texts, tags: appendTags(tagInput.tags, tagInput.typedText) };
+  const hasNewTags = difference(details.tags, photo.tags).length > 0;
   const errors = validatePhotoDetails(details);
   const leaveScreen = useDiscardGuard(!isEqual(details, { ...savedTexts, tags: photo.tags }));
   const saveDetails = useAction(() => {
@@ -37,7 +38,11 @@ function PhotoForm({ photo }: { photo: Photo }): ReactNode {
     <StackScreen
       title={t("photos.editDetails")}
       footer={
-        <Button label={t("common.save")} disabled={Object.values(errors).some(Boolean)} onPress={saveDetails.run} />
+        <Button
+          label={t("common.save")}
+          disabled={Object.values(errors).some(Boolean)}
+          onPress={() => (hasNewTags ? runWithFeature("tags", saveDetails.run) : saveDetails.run())}
+        />
       }
     >
       <FormScrollView>

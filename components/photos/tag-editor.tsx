@@ -18,7 +18,7 @@ export interface TagInput {
 
 /** Existing tags can be removed on every tier. Only adding one is gated. */
 export function TagEditor({
-  value: { tags, typedText },
+  value,
   error,
   onChange,
 }: {
@@ -29,6 +29,8 @@ export function TagEditor({
   const { t } = useTranslation();
   const canAddTags = useHasFeature("tags");
   const runWithFeature = useFeatureGate();
+  // If the tier ends during an edit, the field disappears. Its text becomes tags, which can be removed.
+  const { tags, typedText } = canAddTags ? value : { tags: appendTags(value.tags, value.typedText), typedText: "" };
   return (
     <View className="gap-1">
       {canAddTags ? (

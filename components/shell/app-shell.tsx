@@ -38,9 +38,12 @@ export function AppShell(): ReactNode {
             <LocaleProvider direction={direction}>
               <LayoutDirection rtl={direction === "rtl"}>
                 <StatusBar style="auto" />
-                <OverlayHost>
-                  <Stack screenOptions={{ headerShown: false }} />
-                </OverlayHost>
+                {/* react-native-web mirrors its controls by `dir`, a prop that React Native's types lack. */}
+                <View className="flex-1" {...{ dir: direction }}>
+                  <OverlayHost>
+                    <Stack screenOptions={{ headerShown: false }} />
+                  </OverlayHost>
+                </View>
               </LayoutDirection>
             </LocaleProvider>
           </ThemeProvider>

@@ -5,6 +5,7 @@ import type { Services } from "./services";
 
 /** Finishes or rolls back whatever a killed process left half done. */
 export async function recoverInterruptedWork(services: Services): Promise<void> {
+  services.folderService.recoverFolders();
   await Promise.all([
     services.vaultMoveIn.recoverMoves(),
     services.vaultMoveOut.recoverMoves(),

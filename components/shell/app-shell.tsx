@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, LocaleProvider, Stack, ThemeProvider } from "e
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { LayoutDirection, useUniwind } from "uniwind";

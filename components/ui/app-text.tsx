@@ -37,7 +37,7 @@ export function AppText({ variant, tone, align, className, ...textProps }: TextP
   return (
     <Text
       maxFontSizeMultiplier={variant === "display" ? 1.3 : 2}
-      className={mergeClassNames(getTextClassName({ variant, tone, align }), className, "leading-[1.3]")}
+      className={mergeClassNames(getTextClassName({ variant, tone, align }), className, "web:leading-[1.3]")}
       {...textProps}
     />
   );

@@ -8,9 +8,9 @@ import type { Photo } from "@/models/photo";
 import { normalizeName } from "@/services/naming/photo-names";
 import { validateText } from "@/services/naming/text-limits";
 import { requireReport } from "@/services/reports/report-draft-service";
-import { excludePhotos, movePhoto } from "@/services/reports/report-edits";
+import { excludePhotos, movePhoto, restorePhoto, setHeading } from "@/services/reports/report-edits";
 import { REPORT_TEXT_LIMITS } from "@/services/reports/report-limits";
-import { getReportPhotos } from "@/services/reports/report-queries";
+import { findSectionHeadings, getReportPhotos } from "@/services/reports/report-queries";
 import { normalizeDigits } from "@/utils/digits";
 import { getIds } from "@/utils/get-ids";
 import { useDraftEditor } from "./use-draft-editor";
@@ -23,7 +23,7 @@ function parsePosition(text: string): number {
 export function useReportPhotoMenu(reportId: string): (photo: Photo) => void {
   const { t } = useTranslation();
   const { photoStore, reportStore } = useStores();
-  const { editDraft, setEntries } = useDraftEditor(reportId);
+  const { editDraft } = useDraftEditor(reportId);
 
   async function editHeading(photo: Photo, currentHeading: string | undefined): Promise<void> {
     const heading = await promptForText({
@@ -35,7 +35,7 @@ export function useReportPhotoMenu(reportId: string): (photo: Photo) => void {
       validate: (text) => validateText(text, REPORT_TEXT_LIMITS.heading),
     });
     if (heading !== undefined) {
-      setEntries([photo.id], { heading: normalizeName(heading) });
+      editDraft((draft) => setHeading(draft, photo.id, normalizeName(heading), photoStore.getState()));
     }
   }
 
@@ -61,12 +61,13 @@ export function useReportPhotoMenu(reportId: string): (photo: Photo) => void {
 
   function excludePhoto(photo: Photo, orderIndex: number): void {
     editDraft((draft) => excludePhotos(draft, [photo.id]));
-    showToast(t("builder.leftOut"), () => editDraft((draft) => movePhoto(draft, photo.id, orderIndex)));
+    showToast(t("builder.leftOut"), () => editDraft((draft) => restorePhoto(draft, photo.id, orderIndex)));
   }
 
   return (photo) => {
     // Read on demand, so that this function keeps its identity and the rows do not render on each keystroke.
     const report = requireReport(reportStore, reportId);
+    const photos = photoStore.getState();
     showMenu(photo.displayName, [
       {
         label: t("markup.title"),
@@ -76,12 +77,12 @@ export function useReportPhotoMenu(reportId: string): (photo: Photo) => void {
       {
         label: t("builder.heading"),
         icon: "bookmark-outline",
-        onPress: () => editHeading(photo, report.entries[photo.id]?.heading),
+        onPress: () => editHeading(photo, findSectionHeadings(report, (id) => photos.has(id)).get(photo.id)),
       },
       {
         label: t("builder.moveToPosition"),
         icon: "swap-vertical",
-        onPress: () => moveToPosition(photo, getReportPhotos(report, photoStore.getState())),
+        onPress: () => moveToPosition(photo, getReportPhotos(report, photos)),
       },
       {
         label: t("builder.leaveOut"),

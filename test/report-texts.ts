@@ -17,9 +17,11 @@ function createLongestText(phrase, { maxLength, maxLineCount }) {
   return `${characters.slice(0, maxLength - 2 * maxLineCount + 1).join("")}#${shortLines}`;
 }
 
-/** Fills every field of a report fixture to its limit. The first line of each ends with "#". */
-export function fillEveryField({ app, photos, setEntry, setFields }, phrase) {
-  const texts = mapValues(REPORT_TEXT_LIMITS, (limit) => createLongestText(phrase, limit));
+/** Fills every field of a report fixture to `getFraction()` of its limit. The first line of each ends with "#". */
+export function fillEveryField({ app, photos, setEntry, setFields }, phrase, getFraction = () => 1) {
+  const texts = mapValues(REPORT_TEXT_LIMITS, ({ maxLength, maxLineCount }) =>
+    createLongestText(phrase, { maxLength: Math.max(12, Math.round(maxLength * getFraction())), maxLineCount }),
+  );
   setFields(pick(texts, ["title", "referenceNumber", "description", "client", "address"]));
   setFields({ jobDate: "2026-05-12" });
   app.businessProfileStore.updateState({ name: texts.businessName, contact: texts.businessContact });

@@ -5,7 +5,7 @@ import type { FileRef } from "@/platform/file-system";
 import type { Platform } from "@/platform/platform";
 import type { TempFileLease } from "@/services/temp-files/temp-file-service";
 import type { Stores } from "@/store/stores";
-import { type JobOptions, rejectOnAbort, throwIfAborted } from "@/utils/job";
+import { type JobOptions, throwIfAborted } from "@/utils/job";
 import { hasSameAspectRatio } from "@/utils/size";
 import { estimateLayoutBytes, MAX_PDF_BYTES, planImages } from "./images/image-plan";
 import { fitImagesToBudget, prepareImages } from "./images/prepare-images";
@@ -45,8 +45,7 @@ interface Dependencies extends Pick<Platform, "fileSystem">, Pick<Stores, "photo
   printHtml: PrintHtml;
 }
 
-/** Only Email gives up resolution to fit. */
-async function fitImages(
+function fitImages(
   images: PreparedImage[],
   quality: ReportQuality,
   layoutBytes: number,
@@ -54,8 +53,8 @@ async function fitImages(
 ): Promise<PreparedImage[]> {
   // A layout within the estimate gets the budget that prefetchImages used, and so its cached images.
   const reservedBytes = Math.max(layoutBytes, estimateLayoutBytes(images.length)) + ASSEMBLY_OVERHEAD_BYTES;
-  const budgetBytes = Math.max(MAX_PDF_BYTES.email - reservedBytes, MAX_PDF_BYTES.email / 3);
-  return quality === "email" ? fitImagesToBudget(images, budgetBytes, signal) : images;
+  const budgetBytes = Math.max(MAX_PDF_BYTES[quality] - reservedBytes, MAX_PDF_BYTES[quality] / 3);
+  return fitImagesToBudget(images, budgetBytes, signal);
 }
 
 export function createReportAssembler({
@@ -99,10 +98,7 @@ export function createReportAssembler({
 
     async assemblePdf(report, items, locale, lease, options) {
       const { signal } = options;
-      const printUnlessAborted: PrintHtml = (html, pageSize) => {
-        throwIfAborted(signal);
-        return rejectOnAbort(printHtml(html, pageSize), signal);
-      };
+      const printUnlessAborted: PrintHtml = (html, pageSize) => printHtml(html, pageSize, signal);
       async function printLayout(
         layoutItems: readonly ReportItem[],
       ): Promise<PrintedLayout & { document: ReportDocument }> {

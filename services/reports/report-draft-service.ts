@@ -1,4 +1,4 @@
-import { chunk, maxBy, pick, uniq } from "lodash-es";
+import { chunk, difference, maxBy, pick, uniq } from "lodash-es";
 import { AppError } from "@/models/app-error";
 import type { Report, ReportOptions } from "@/models/report";
 import type { Platform } from "@/platform/platform";
@@ -6,6 +6,7 @@ import { normalizeText, validateText } from "@/services/naming/text-limits";
 import { getFolderPhotos, sortPhotosByTime } from "@/services/photos/photo-queries";
 import type { FeatureGuard } from "@/services/tiers/entitlement-service";
 import type { Stores } from "@/store/stores";
+import { excludePhotos } from "./report-edits";
 import { MAX_REPORT_PHOTOS, REPORT_TEXT_LIMITS } from "./report-limits";
 import { getFirstIndex, getReportPhotos } from "./report-queries";
 
@@ -130,15 +131,15 @@ export function createReportDraftService({
       const parts: Report[] = [];
       for (const photoOrder of chunk(photoIds, MAX_REPORT_PHOTOS)) {
         const previousPart = parts.at(-1);
-        const part = previousPart
-          ? {
-              ...report,
-              ...createIdentity(),
-              previousPartId: previousPart.id,
-              entries: pick(report.entries, photoOrder),
-            }
-          : report;
-        parts.push({ ...part, photoOrder, title: formatPartTitle(report.title, parts.length + 1) });
+        const part = {
+          ...excludePhotos(report, difference(report.photoOrder, photoOrder)),
+          title: formatPartTitle(report.title, parts.length + 1),
+        };
+        parts.push(
+          previousPart
+            ? { ...part, ...createIdentity(), previousPartId: previousPart.id, entries: pick(part.entries, photoOrder) }
+            : part,
+        );
       }
       const followingParts = reportStore.listRecords().filter((other) => other.previousPartId === reportId);
       saveDrafts([

@@ -1,6 +1,8 @@
-import { intersection, isEqual, union } from "lodash-es";
+import { difference, intersection, isEqual, takeRightWhile } from "lodash-es";
+import type { Photo } from "@/models/photo";
 import type { Report, ReportEntry } from "@/models/report";
-import { EMPTY_ENTRY } from "./report-queries";
+import type { RecordMap } from "@/store/collection-store";
+import { EMPTY_ENTRY, findSectionHeadings } from "./report-queries";
 
 export function updateEntries(report: Report, photoIds: readonly string[], changes: Partial<ReportEntry>): Report {
   const entries = { ...report.entries };
@@ -10,7 +12,6 @@ export function updateEntries(report: Report, photoIds: readonly string[], chang
   return { ...report, entries };
 }
 
-/** Also includes the photo if it is excluded. */
 export function movePhoto(report: Report, photoId: string, orderIndex: number): Report {
   const photoOrder = report.photoOrder.filter((id) => id !== photoId);
   photoOrder.splice(orderIndex, 0, photoId);
@@ -27,27 +28,46 @@ export function reorderPhotos(report: Report, orderedPhotoIds: readonly string[]
   };
 }
 
-/** The heading of an excluded photo passes to the next photo of its section. */
+function getHeading(report: Report, photoId: string): string {
+  return report.entries[photoId]?.heading ?? "";
+}
+
+/** The next photo of the section gets a copy of an excluded photo's heading. */
 export function excludePhotos(report: Report, photoIds: readonly string[]): Report {
   const excludedIds = new Set(photoIds);
   let result = { ...report, photoOrder: report.photoOrder.filter((id) => !excludedIds.has(id)) };
-  let orphanedSection: { photoId: string; heading: string } | null = null;
-  for (const photoId of report.photoOrder) {
-    const heading = report.entries[photoId]?.heading;
-    if (heading) {
-      orphanedSection = excludedIds.has(photoId) ? { photoId, heading } : null;
-    } else if (orphanedSection && !excludedIds.has(photoId)) {
-      result = updateEntries(result, [orphanedSection.photoId], { heading: "" });
-      result = updateEntries(result, [photoId], { heading: orphanedSection.heading });
-      orphanedSection = null;
-    }
+  for (const [photoId, heading] of findSectionHeadings(report, (id) => !excludedIds.has(id))) {
+    result = updateEntries(result, [photoId], { heading });
   }
   return result;
+}
+
+/** Removes the copy that excludePhotos made: the heading stays only on the earlier of the two photos. */
+function removeCopiedHeading(report: Report, includedPhotoId: string): Report {
+  const heading = getHeading(report, includedPhotoId);
+  const photoIds = heading ? report.photoOrder.filter((id) => getHeading(report, id) === heading) : [];
+  const nextPhotoId = report.photoOrder[report.photoOrder.indexOf(includedPhotoId) + 1];
+  const redundantPhotoId = photoIds.find((id) => id === nextPhotoId) ?? includedPhotoId;
+  return photoIds.length > 1 ? updateEntries(report, [redundantPhotoId], { heading: "" }) : report;
+}
+
+/** Undoes the exclusion of one photo. */
+export function restorePhoto(report: Report, photoId: string, orderIndex: number): Report {
+  return removeCopiedHeading(movePhoto(report, photoId, orderIndex), photoId);
 }
 
 /** Keeps `defaultOrder` while the report still follows it. After a manual reorder, the photos are appended. */
 export function includePhotos(report: Report, photoIds: readonly string[], defaultOrder: readonly string[]): Report {
   const isInDefaultOrder = isEqual(reorderPhotos(report, defaultOrder).photoOrder, report.photoOrder);
-  const extendedReport = { ...report, photoOrder: union(report.photoOrder, photoIds) };
-  return isInDefaultOrder ? reorderPhotos(extendedReport, defaultOrder) : extendedReport;
+  const addedIds = difference(photoIds, report.photoOrder);
+  const extendedReport = { ...report, photoOrder: [...report.photoOrder, ...addedIds] };
+  const orderedReport = isInDefaultOrder ? reorderPhotos(extendedReport, defaultOrder) : extendedReport;
+  return addedIds.reduceRight(removeCopiedHeading, orderedReport);
+}
+
+/** Also clears the heading that the photo inherits from the deleted or vaulted photos directly before it. */
+export function setHeading(report: Report, photoId: string, heading: string, photos: RecordMap<Photo>): Report {
+  const precedingIds = report.photoOrder.slice(0, report.photoOrder.indexOf(photoId));
+  const absentIds = takeRightWhile(precedingIds, (id) => !photos.has(id));
+  return updateEntries(updateEntries(report, absentIds, { heading: "" }), [photoId], { heading });
 }

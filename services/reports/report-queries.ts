@@ -37,10 +37,26 @@ export function getFirstIndex(report: Report, reports: RecordMap<Report>, photos
     : report.firstIndex;
 }
 
+/** Returns the headings by photo id. A section whose first photo is absent starts at its next one. */
+export function findSectionHeadings(report: Report, isPresent: (photoId: string) => boolean): Map<string, string> {
+  const headings = new Map<string, string>();
+  let pendingHeading = "";
+  for (const photoId of report.photoOrder) {
+    pendingHeading = report.entries[photoId]?.heading || pendingHeading;
+    if (pendingHeading && isPresent(photoId)) {
+      headings.set(photoId, pendingHeading);
+      pendingHeading = "";
+    }
+  }
+  return headings;
+}
+
 export function getReportItems(report: Report, reports: RecordMap<Report>, photos: RecordMap<Photo>): ReportItem[] {
   const firstIndex = getFirstIndex(report, reports, photos);
+  const headings = findSectionHeadings(report, (photoId) => photos.has(photoId));
   return getReportPhotos(report, photos).map((photo, index) => {
-    const { caption, heading, shapes } = report.entries[photo.id] ?? EMPTY_ENTRY;
+    const { caption, shapes } = report.entries[photo.id] ?? EMPTY_ENTRY;
+    const heading = headings.get(photo.id) ?? "";
     const photoNumber = formatPhotoNumber(report.referenceNumber, firstIndex + index);
     return { photo, photoNumber, caption: caption ?? (photo.caption || photo.description), heading, shapes };
   });

@@ -27,5 +27,5 @@ function renderLogRow({ locale, logEntries }: ReportDocument, { photo, photoNumb
 }
 
 export function renderPhotoLog(document: ReportDocument, slots: readonly Slot[]): Html {
-  return buildHtml`<h2>${document.locale.labels.photoLog}</h2><div>${slots.map((slot) => renderLogRow(document, slot))}</div>`;
+  return buildHtml`<h2>${document.locale.labels.photoLog}</h2>${slots.map((slot) => renderLogRow(document, slot))}`;
 }

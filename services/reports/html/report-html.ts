@@ -1,34 +1,17 @@
-import { sumBy } from "lodash-es";
 import { normalizeText } from "@/services/naming/text-limits";
+import { chooseFontSize } from "@/services/reports/layout/font-size";
 import { PAPER_DIMENSIONS } from "@/services/reports/layout/paper";
 import type { ReportDocument } from "@/services/reports/layout/report-document";
 import { getPhotoSlots, type ReportPage, type Slot } from "@/services/reports/layout/report-pages";
-import { estimateLineCount } from "@/services/reports/layout/text-metrics";
 import { buildHtml, type Html } from "@/utils/html";
 import { renderFigure } from "./figure-html";
 import { renderPhotoLog } from "./photo-log-html";
 import { buildReportStyles } from "./report-styles";
 import { getDocumentTitle, renderSummary } from "./summary-html";
 
-const LINE_WIDTH_EM = 50;
-const MAX_LINES_AT_10_PT = 16;
-const MAX_LINES_AT_9_PT = 30;
-
-/** Steps the font from 10 to 9 to 8 pt, so that long text leaves room for the photos. */
-function getDensityClass({ report, business }: ReportDocument, page: ReportPage): string {
-  const summaryTexts =
-    page.pageNumber === 1 ? [report.title, report.description, report.client, report.address, business.contact] : [];
-  const texts = [...summaryTexts, ...getPhotoSlots(page).flatMap((slot) => [slot.heading, slot.caption])];
-  const lineCount = sumBy(texts, (text) => estimateLineCount(text, LINE_WIDTH_EM));
-  if (lineCount <= MAX_LINES_AT_10_PT) {
-    return "";
-  }
-  return lineCount <= MAX_LINES_AT_9_PT ? "dense" : "densest";
-}
-
 function renderPage(document: ReportDocument, page: ReportPage, getImageUri: (slot: Slot) => string): Html {
   const { report, locale, business, pages } = document;
-  return buildHtml`<section class="page ${page.kind} ${getDensityClass(document, page)}">
+  return buildHtml`<section class="page ${page.kind} font-${chooseFontSize(document, page)}">
     <header class="running">
       <bdi>${page.pageNumber === 1 ? locale.labels.photoReport : getDocumentTitle(document)}</bdi>
       <bdi dir="ltr">${normalizeText(report.referenceNumber)}</bdi>

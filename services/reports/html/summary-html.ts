@@ -12,25 +12,25 @@ function renderLetterhead({ name, contact, logoUri }: ReportDocument["business"]
     return null;
   }
   return buildHtml`<div class="letterhead">
+    <div class="align-end"><strong dir="auto">${name}</strong><p class="text muted">${contact}</p></div>
     ${logoUri && buildHtml`<img src="${logoUri}" alt="">`}
-    <div><strong class="aligned" dir="auto">${name}</strong><p class="text muted aligned" dir="auto">${contact}</p></div>
   </div>`;
 }
 
-function renderDetail(label: string, value: string, direction: "auto" | "ltr" = "auto"): Html | null {
+function renderDetail(label: string, value: string): Html | null {
   const text = normalizeText(value);
-  return text ? buildHtml`<div><dt>${label}</dt><dd class="text aligned" dir="${direction}">${text}</dd></div>` : null;
+  return text ? buildHtml`<div><dt>${label}</dt><dd class="text align-start">${text}</dd></div>` : null;
 }
 
 /** The letterhead, title, job details and description, on the cover or at the top of the first page. */
 export function renderSummary(document: ReportDocument): Html {
   const { report, locale, pages } = document;
+  const referenceNumber = normalizeText(report.referenceNumber);
   const description = normalizeText(report.description);
   return buildHtml`<div class="summary">
-    ${renderLetterhead(document.business)}
-    <h1 class="aligned"><bdi>${getDocumentTitle(document)}</bdi></h1>
+    <div class="masthead">${renderLetterhead(document.business)}<h1><bdi>${getDocumentTitle(document)}</bdi></h1></div>
     <dl>
-      ${renderDetail(locale.labels.reference, report.referenceNumber, "ltr")}
+      ${referenceNumber && buildHtml`<div><dt>${locale.labels.reference}</dt><dd><bdi dir="ltr">${referenceNumber}</bdi></dd></div>`}
       ${renderDetail(locale.labels.client, report.client)}
       ${renderDetail(locale.labels.address, report.address)}
       ${report.jobDate && renderDetail(locale.labels.jobDate, locale.formatDate(report.jobDate))}

@@ -21,6 +21,8 @@ export interface ImagePlan {
   dpi: number;
   bounds: Size;
   jpegQuality: number;
+  /** What an image gives up when the report exceeds its budget. */
+  reducedProperty: "resolution" | "jpegQuality";
   estimatedPdfBytes: number;
 }
 
@@ -37,6 +39,7 @@ export function planImages(photoSizes: readonly Size[], quality: ReportQuality):
       dpi,
       bounds,
       jpegQuality: JPEG_QUALITY[quality],
+      reducedProperty: quality === "email" ? "resolution" : "jpegQuality",
       estimatedPdfBytes: Math.round(imageBytes + estimateLayoutBytes(photoSizes.length)),
     };
   }

@@ -2,16 +2,17 @@ import { AppError, throwIfError } from "@/models/app-error";
 import type { Photo } from "@/models/photo";
 import type { FileRef } from "@/platform/file-system";
 import type { Platform } from "@/platform/platform";
-import type { ImageRenderer, RenderedImage } from "@/services/imaging/image-renderer";
+import type { ImageRenderer, RenderedImage, RenderOptions } from "@/services/imaging/image-renderer";
 import type { PhotoFileService } from "@/services/photos/photo-file-service";
 import { validateAvailability } from "@/services/photos/photo-source";
 import type { TempFileLease, TempFileService } from "@/services/temp-files/temp-file-service";
 import type { Stores } from "@/store/stores";
-import { getLongEdge, hasSameAspectRatio, scaleSize, shrinkToFit } from "@/utils/size";
+import { getLongEdge, hasSameAspectRatio, scaleSize, shrinkToFit, type Size } from "@/utils/size";
 import type { ImagePlan } from "./image-plan";
 
 const REDUCED_JPEG_QUALITY = 0.62;
 const MAX_REDUCTION_ATTEMPTS = 6;
+const RETRY_MARGIN = 0.9;
 
 export interface PreparedImage {
   byteSize: number;
@@ -33,6 +34,13 @@ interface Dependencies extends Pick<Platform, "fileSystem">, Pick<Stores, "photo
 }
 
 type Render = () => Promise<RenderedImage>;
+
+/** Options that give about `byteRatio` times the bytes of the planned image. */
+function getReducedRenderOptions(plan: ImagePlan, size: Size, byteRatio: number): RenderOptions {
+  return plan.reducedProperty === "resolution"
+    ? { bounds: scaleSize(size, Math.sqrt(byteRatio)), quality: REDUCED_JPEG_QUALITY }
+    : { bounds: size, quality: plan.jpegQuality * byteRatio };
+}
 
 export function createPreparedImageCache({
   fileSystem,
@@ -96,14 +104,14 @@ export function createPreparedImageCache({
 
     async function renderReduced(byteLimit: number): Promise<RenderedImage> {
       const baseSize = shrinkToFit(photoStore.getRecord(photo.id) ?? photo, plan.bounds);
-      let scale = Math.sqrt(byteLimit / (await ensureFile(photo.id, baseFile, renderBase)));
+      let byteRatio = byteLimit / (await ensureFile(photo.id, baseFile, renderBase));
       for (let attempt = 0; attempt < MAX_REDUCTION_ATTEMPTS; attempt++) {
-        const options = { bounds: scaleSize(baseSize, scale), quality: REDUCED_JPEG_QUALITY };
+        const options = getReducedRenderOptions(plan, baseSize, byteRatio);
         const image = await imageRenderer.renderImage(baseFile, { ...baseSize, format: "jpeg" }, options);
         if (image.bytes.length <= byteLimit) {
           return image;
         }
-        scale *= 0.95 * Math.sqrt(byteLimit / image.bytes.length);
+        byteRatio *= (RETRY_MARGIN * byteLimit) / image.bytes.length;
       }
       throw new AppError("reports.errors.checkFailed", `Photo ${photo.id} does not fit byteLimit ${byteLimit}`);
     }

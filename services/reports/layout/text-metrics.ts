@@ -1,7 +1,7 @@
 import { sumBy } from "lodash-es";
 
-/** CJK characters and emoji. Each half of a surrogate pair counts, which errs on the wide side. */
-const FULL_WIDTH_CHARACTERS = /[\u2600-\uffff]/g;
+/** The widest letters, CJK and emoji. Each half of a surrogate pair counts, which errs on the wide side. */
+const FULL_WIDTH_CHARACTERS = /[MWmw@%ЖФШЩЫЮжшщю—\u2600-\uffff]/g;
 const AVERAGE_CHARACTER_WIDTH_EM = 0.6;
 
 /** A high estimate: the print engine does the real line breaking. */

@@ -1,7 +1,7 @@
 import { PDFDict, type PDFDocument, PDFName, PDFNumber, PDFRef, PDFStream } from "@cantoo/pdf-lib";
 import { uniqBy } from "lodash-es";
 import { getMarkerSize } from "@/services/reports/layout/markers";
-import { getPhotoSlots, type ReportPage } from "@/services/reports/layout/report-pages";
+import { getPhotoSlots, type ReportPage, type Slot } from "@/services/reports/layout/report-pages";
 import { hasSameAspectRatio, type Size } from "@/utils/size";
 
 interface PdfImage extends Size {
@@ -44,13 +44,27 @@ export function findMarkerRefs(pdf: PDFDocument, pages: readonly ReportPage[]): 
   return matchesBySlot.every((matches) => matches.length === 1) ? matchesBySlot.flat().map((image) => image.ref) : null;
 }
 
+/** Each expected size must match an image of its own. */
+function containsShapes(images: readonly Size[], expectedSizes: readonly Size[]): boolean {
+  const unmatchedImages = new Set(images);
+  return expectedSizes.every((size) => {
+    const match = [...unmatchedImages].find((image) => hasSameAspectRatio(image, size));
+    return match !== undefined && unmatchedImages.delete(match);
+  });
+}
+
 /** Checks a PDF printed with the photos inline. It compares shapes, because an engine may resample an image. */
-export function hasEveryPhoto(pdf: PDFDocument, pages: readonly ReportPage[]): boolean {
+export function hasEveryPhoto(
+  pdf: PDFDocument,
+  pages: readonly ReportPage[],
+  getImageUri: (slot: Slot) => string,
+): boolean {
   return (
     pdf.getPageCount() === pages.length &&
     pages.every((page, pageIndex) => {
-      const images = listPageImages(pdf, pageIndex);
-      return getPhotoSlots(page).every((slot) => images.some((image) => hasSameAspectRatio(image, slot.photo)));
+      // An engine embeds two identical photos once.
+      const distinctPhotos = uniqBy(getPhotoSlots(page), getImageUri).map((slot) => slot.photo);
+      return containsShapes(listPageImages(pdf, pageIndex), distinctPhotos);
     })
   );
 }

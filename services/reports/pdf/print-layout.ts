@@ -6,7 +6,7 @@ import type { PreparedImage } from "@/services/reports/images/prepared-image-cac
 import { createMarkerUri } from "@/services/reports/layout/markers";
 import { PAPER_DIMENSIONS } from "@/services/reports/layout/paper";
 import type { ReportDocument } from "@/services/reports/layout/report-document";
-import { getPhotoSlots, type ReportPage } from "@/services/reports/layout/report-pages";
+import { getPhotoSlots, type ReportPage, type Slot } from "@/services/reports/layout/report-pages";
 import { toJpegDataUri } from "@/utils/bytes";
 import { findMarkerRefs, hasEveryPhoto } from "./page-images";
 import type { PrintHtml } from "./print-queue";
@@ -60,9 +60,10 @@ export async function printWithInlineImages(
     for (const { slotIndex } of pages.flatMap(getPhotoSlots)) {
       uriBySlotIndex.set(slotIndex, toJpegDataUri((await images[slotIndex]?.readBytes()) ?? new Uint8Array()));
     }
-    const html = renderReportHtml(document, pages, (slot) => uriBySlotIndex.get(slot.slotIndex) ?? "");
+    const getImageUri = (slot: Slot): string => uriBySlotIndex.get(slot.slotIndex) ?? "";
+    const html = renderReportHtml(document, pages, getImageUri);
     const part = await parsePdf(await printHtml(html, PAPER_DIMENSIONS[document.paperSize]));
-    if (!hasEveryPhoto(part, pages)) {
+    if (!hasEveryPhoto(part, pages, getImageUri)) {
       throw new AppError(
         "reports.errors.checkFailed",
         `The part from page ${pages[0]?.pageNumber} lacks a page or a photo`,

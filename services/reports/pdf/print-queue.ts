@@ -1,14 +1,15 @@
 import { noop } from "lodash-es";
 import pLimit from "p-limit";
-import pTimeout, { TimeoutError } from "p-timeout";
+import pTimeout from "p-timeout";
 import { AppError } from "@/models/app-error";
 import type { Platform } from "@/platform/platform";
 import type { TempFileService } from "@/services/temp-files/temp-file-service";
+import { rejectOnAbort, throwIfAborted } from "@/utils/job";
 import type { Size } from "@/utils/size";
 
 export const PRINT_TIMEOUT_MS = 60_000;
 
-export type PrintHtml = (html: string, pageSize: Size) => Promise<Uint8Array>;
+export type PrintHtml = (html: string, pageSize: Size, signal?: AbortSignal) => Promise<Uint8Array>;
 
 interface Dependencies extends Pick<Platform, "fileSystem" | "printer"> {
   tempFileService: TempFileService;
@@ -18,20 +19,24 @@ interface Dependencies extends Pick<Platform, "fileSystem" | "printer"> {
 export function createPrintQueue({ fileSystem, printer, tempFileService }: Dependencies): PrintHtml {
   const runSerially = pLimit(1);
 
-  function printToBytes(html: string, pageSize: Size): Promise<Uint8Array> {
-    return tempFileService.runWithLease(async (lease) => {
+  async function printToBytes(html: string, pageSize: Size): Promise<Uint8Array> {
+    const file = await printer.renderPdf(html, pageSize).catch((cause: unknown) => {
+      throw new AppError("reports.errors.printFailed", `renderPdf failed on ${html.length} characters`, { cause });
+    });
+    const bytes = await fileSystem.readFile(file);
+    await fileSystem.deleteFile(file).catch(noop);
+    return bytes;
+  }
+
+  /** A call that completes after its timeout still deletes its file. */
+  function printWithTimeout(html: string, pageSize: Size, signal?: AbortSignal): Promise<Uint8Array> {
+    throwIfAborted(signal);
+    const timeoutError = new AppError("reports.errors.printTimedOut", `renderPdf exceeded ${PRINT_TIMEOUT_MS} ms`);
+    return tempFileService.runWithLease((lease) => {
       lease.retainModuleOutput("printer");
-      const file = await pTimeout(printer.renderPdf(html, pageSize), { milliseconds: PRINT_TIMEOUT_MS }).catch(
-        (cause: unknown) => {
-          const code = cause instanceof TimeoutError ? "reports.errors.printTimedOut" : "reports.errors.printFailed";
-          throw new AppError(code, `printer.renderPdf failed on ${html.length} characters of HTML`, { cause });
-        },
-      );
-      const bytes = await fileSystem.readFile(file);
-      await fileSystem.deleteFile(file).catch(noop);
-      return bytes;
+      return pTimeout(printToBytes(html, pageSize), { milliseconds: PRINT_TIMEOUT_MS, message: timeoutError });
     });
   }
 
-  return (html, pageSize) => runSerially(() => printToBytes(html, pageSize));
+  return (html, pageSize, signal) => rejectOnAbort(runSerially(printWithTimeout, html, pageSize, signal), signal);
 }

@@ -77,7 +77,7 @@ export function TextField({
       />
       {isLabelHidden && counter}
       {shownError && (
-        <AppText role="alert" variant="footnote" tone="danger" className="px-1">
+        <AppText role="alert" aria-live="polite" variant="footnote" tone="danger" className="px-1">
           {getErrorMessage(shownError)}
         </AppText>
       )}

@@ -61,7 +61,8 @@ export function useVaultContents(onChange: () => void): VaultContentsState {
   return {
     entriesQuery,
     photos: sortPhotosByTime(entries.map((entry) => entry.photo)),
-    folders: [...folders.values()].filter((folder) => folder.inVault),
+    // Until the entries have loaded, a folder would look empty and move out without its photos.
+    folders: entriesQuery.data ? [...folders.values()].filter((folder) => folder.inVault) : [],
     moveOut,
     deletePhotos,
   };

@@ -1,29 +1,7 @@
-import { throttle } from "lodash-es";
-import { createStore } from "zustand/vanilla";
-import { addOverlay } from "@/lib/overlays";
-import type { JobOptions, JobProgress } from "@/utils/job";
+import { type Job, runWithProgress } from "@/lib/run-with-progress";
 import { useSpaceRecovery } from "./use-space-recovery";
 
-const PROGRESS_INTERVAL_MS = 200;
-
-type Job<Result> = (options: Required<JobOptions>) => Promise<Result>;
-
-async function runWithProgress<Result>(title: string, job: Job<Result>): Promise<Result> {
-  const abortController = new AbortController();
-  const progressStore = createStore<JobProgress>(() => ({ completedCount: 0, totalCount: 0 }));
-  const onProgress = throttle((progress: JobProgress) => progressStore.setState(progress), PROGRESS_INTERVAL_MS);
-  const removeOverlay = addOverlay({
-    kind: "job",
-    request: { title, progressStore, onCancel: () => abortController.abort() },
-  });
-  try {
-    return await job({ signal: abortController.signal, onProgress });
-  } finally {
-    removeOverlay();
-  }
-}
-
-/** Returns a function that runs a job behind a progress dialog with Cancel. */
+/** Returns a function that runs a job with progress, and offers to clear the cache if the disk is full. */
 export function useJobRunner(): <Result>(title: string, job: Job<Result>) => Promise<Result> {
   const runWithSpaceRecovery = useSpaceRecovery();
   return (title, job) => runWithSpaceRecovery(() => runWithProgress(title, job));

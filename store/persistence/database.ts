@@ -1,5 +1,5 @@
 import { noop, sumBy } from "lodash-es";
-import type { ZodType } from "zod";
+import { compile, type ZodType } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { AppError } from "@/models/app-error";
 import type { KeyValueStore } from "@/platform/key-value-store";
@@ -80,9 +80,10 @@ export async function openDatabase(
 
   function loadRecords<Value>(shardKeyPrefix: string, schema: ZodType<Value>): Map<string, Value> {
     const records = new Map<string, Value>();
+    const compiledSchema = compile(schema);
     for (const [shardKey, shard] of listShards(migratedShards, shardKeyPrefix)) {
       for (const [recordId, record] of Object.entries(shard)) {
-        const result = schema.safeParse(record);
+        const result = compiledSchema.safeParse(record);
         if (result.success) {
           records.set(recordId, result.data);
         } else {

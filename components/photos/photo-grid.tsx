@@ -1,6 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { chunk } from "lodash-es";
-import type { ComponentType, ReactElement, ReactNode } from "react";
+import type { ComponentType, ReactElement, ReactNode, Ref } from "react";
 import { Keyboard, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { CheckMark } from "@/components/ui/check-mark";
@@ -16,7 +16,10 @@ interface TileProps {
   onLongPress?: (photo: Photo) => void;
 }
 
+export type PhotoGridRef = FlashListRef<Photo[]>;
+
 interface PhotoGridProps extends TileProps {
+  ref?: Ref<PhotoGridRef>;
   photos: readonly Photo[];
   /** Null outside selection mode. */
   selectedIds?: ReadonlySet<string> | null;
@@ -56,6 +59,7 @@ function PhotoTile({
 
 /** Lists whole rows, which mirror with the layout direction on every platform. */
 export function PhotoGrid({
+  ref,
   photos,
   selectedIds,
   header,
@@ -67,6 +71,7 @@ export function PhotoGrid({
 }: PhotoGridProps): ReactNode {
   return (
     <FlashList
+      ref={ref}
       data={chunk(photos, COLUMN_COUNT)}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}

@@ -1,16 +1,17 @@
 import { router, useIsFocused } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { PhotoGrid } from "@/components/photos/photo-grid";
+import { PhotoGrid, type PhotoGridRef } from "@/components/photos/photo-grid";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SectionLabel } from "@/components/ui/section";
 import { TabScreen, useTabBarLayout } from "@/components/ui/tab-screen";
 import { TextField } from "@/components/ui/text-field";
 import { useFolders } from "@/hooks/use-folders";
 import { useStores } from "@/lib/app-context";
-import { buildSearchIndex, searchPhotos } from "@/services/search/photo-search";
+import { buildSearchIndex, prepareSearchIndex, searchPhotos } from "@/services/search/photo-search";
+import { runInBackground } from "@/utils/run-in-background";
 
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
@@ -19,9 +20,20 @@ export function SearchScreen(): ReactNode {
   const hasQuery = query.trim() !== "";
   const folders = useFolders();
   const photos = useStore(useStores().photoStore);
-  // Built before the first keystroke, but not for each change that happens while the tab is idle.
-  const index = useIsFocused() || hasQuery ? buildSearchIndex(photos) : [];
-  const results = searchPhotos(index, folders, query);
+  const results = hasQuery ? searchPhotos(buildSearchIndex(photos), folders, query) : [];
+  const isFocused = useIsFocused();
+  const gridRef = useRef<PhotoGridRef>(null);
+
+  useEffect(() => {
+    if (isFocused) {
+      runInBackground("prepareSearchIndex", prepareSearchIndex(photos));
+    }
+  }, [isFocused, photos]);
+
+  function changeQuery(text: string): void {
+    gridRef.current?.scrollToTop();
+    setQuery(text);
+  }
 
   return (
     <TabScreen title={t("search.title")} subtitle={t("search.subtitle")}>
@@ -36,11 +48,12 @@ export function SearchScreen(): ReactNode {
           autoCorrect={false}
           clearButtonMode="while-editing"
           returnKeyType="search"
-          onChangeText={setQuery}
+          onChangeText={changeQuery}
         />
         {results.length > 0 && <SectionLabel text={t("common.photoCount", { count: results.length })} />}
       </View>
       <PhotoGrid
+        ref={gridRef}
         photos={results}
         bottomInset={contentInset}
         emptyState={

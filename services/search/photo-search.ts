@@ -1,17 +1,19 @@
-import { deburr } from "lodash-es";
+import { chunk, deburr } from "lodash-es";
 import type { Photo } from "@/models/photo";
 import { sortPhotosByTime } from "@/services/photos/photo-queries";
 import type { RecordMap } from "@/store/collection-store";
 import { normalizeDigits } from "@/utils/digits";
 import { memoizeByReference } from "@/utils/memoize-by-reference";
 import { foldCase, removeInvisibleCharacters } from "@/utils/text";
+import { createTimeSlicer } from "@/utils/time-slicing";
 
 /** Arabic vowel signs, tatweel and joiners. Devanagari and kana marks change the word, so they stay. */
 const IGNORED_CHARACTERS = /[\u064b-\u065f]|\u0670|\u0640|\u200c|\u200d/g;
 const TERM_SEPARATORS = /[\s,;"،؛、]+/;
 const PRINTABLE_ASCII = /^[ -~\n]*$/;
+const PREPARATION_BATCH_SIZE = 100;
 
-export type SearchIndex = readonly { photo: Photo; text: string }[];
+type SearchIndex = readonly { photo: Photo; text: string }[];
 
 function normalizeSearchText(text: string): string {
   if (PRINTABLE_ASCII.test(text)) {
@@ -38,6 +40,16 @@ export const buildSearchIndex = memoizeByReference((photos: RecordMap<Photo>): S
     .reverse()
     .map((photo) => ({ photo, text: getSearchText(photo) })),
 );
+
+/** Fills the caches of buildSearchIndex in time slices, so that a large library does not block the screen. */
+export async function prepareSearchIndex(photos: RecordMap<Photo>): Promise<void> {
+  const yieldIfSliceElapsed = createTimeSlicer();
+  for (const batch of chunk([...photos.values()], PREPARATION_BATCH_SIZE)) {
+    await yieldIfSliceElapsed();
+    batch.forEach(getSearchText);
+  }
+  buildSearchIndex(photos);
+}
 
 /** Every word of `query` must occur in the photo's text or in its folder's name. */
 export function searchPhotos(

@@ -1,5 +1,7 @@
+import { range } from "lodash-es";
 import { describe, expect, it } from "vitest";
 import { MODULE_OUTPUT_DIRECTORIES, toCacheRef } from "@/platform/file-system";
+import { sortPhotosByTime } from "@/services/photos/photo-queries";
 import { createJpeg, createJpegFiles } from "@/test/images";
 import { createTestApp } from "@/test/test-app";
 
@@ -89,6 +91,15 @@ describe("names", () => {
     const { photos } = await importFiles({ name, bytes: FILE.bytes });
     expect(photos).toMatchObject([{ displayName, originalName: name, format: "jpeg" }]);
   });
+});
+
+it("orders the undated photos of one import by name", async () => {
+  const { importFiles } = await createImportApp();
+  const files = range(12, 0).map((number) => ({ ...UNDATED_FILE, name: `${number}.jpg` }));
+
+  const { photos } = await importFiles(...files);
+
+  expect(sortPhotosByTime(photos).map((photo) => photo.displayName)).toEqual(range(1, 13).map(String));
 });
 
 describe("invalid files", () => {

@@ -2,6 +2,7 @@ import { AppError } from "@/models/app-error";
 import type { NewPhoto } from "@/models/photo";
 import type { PickedImage } from "@/platform/photo-picker";
 import type { Platform } from "@/platform/platform";
+import { formatCaptureTime } from "@/services/imaging/capture-time";
 import { type ImageMetadata, readImageMetadata } from "@/services/imaging/image-metadata";
 import { normalizeName, replaceForbiddenCharacters } from "@/services/naming/photo-names";
 import type { PhotoService } from "@/services/photos/photo-service";
@@ -29,7 +30,7 @@ type ImportedPhoto = Omit<NewPhoto, "folderId">;
 
 interface Dependencies
   extends
-    Pick<Platform, "cryptography" | "fileSystem" | "photoLibrary" | "photoPicker">,
+    Pick<Platform, "clock" | "cryptography" | "fileSystem" | "photoLibrary" | "photoPicker">,
     Pick<Stores, "database" | "photoStore"> {
   photoService: PhotoService;
   tempFileService: TempFileService;
@@ -49,6 +50,7 @@ function isSameAsset(first: ImportedPhoto, second: ImportedPhoto): boolean {
 }
 
 export function createImportService({
+  clock,
   cryptography,
   fileSystem,
   photoLibrary,
@@ -106,10 +108,12 @@ export function createImportService({
   }
 
   async function importImages(folderId: string, images: PickedImage[], options: JobOptions): Promise<BatchResult> {
+    // Undated photos sort by `addedAt` and then by name, so it must not vary with the batch.
+    const addedAt = formatCaptureTime(clock.getCurrentTime());
     const unrecordedPhotos: ImportedPhoto[] = [];
     const result = await runBatch(images, getPickedFileName, options, async (image) => {
       const photo = await preparePhoto(image, unrecordedPhotos);
-      unrecordedPhotos.push(photo);
+      unrecordedPhotos.push({ ...photo, addedAt });
       // A private copy is recorded at once, because nothing else refers to its file.
       if (photo.storage === "private" || unrecordedPhotos.length >= BATCH_SIZE) {
         photoService.addPhotos(folderId, unrecordedPhotos.splice(0));

@@ -1,4 +1,4 @@
-import { groupBy } from "lodash-es";
+import { groupBy, sortBy } from "lodash-es";
 import { AppError } from "@/models/app-error";
 import type { Photo } from "@/models/photo";
 import { createNameAllocator } from "@/services/naming/photo-names";
@@ -24,26 +24,28 @@ export function getPhotoDate(photo: Photo): string {
 }
 
 /** Padding the numbers sorts "2" before "10". */
-const getNameSortKey = memoizeByReference((photo: Photo) =>
-  foldCase(photo.displayName.normalize("NFKD")).replace(/\d+/g, (digits) => digits.padStart(12, "0")),
-);
+function createSortKey(name: string): string {
+  return foldCase(name.normalize("NFKD")).replace(/\d+/g, (digits) => digits.padStart(12, "0"));
+}
 
-function compareNames(first: Photo, second: Photo): number {
-  const firstKey = getNameSortKey(first);
-  const secondKey = getNameSortKey(second);
+const getOriginalNameKey = memoizeByReference((photo: Photo) => createSortKey(photo.originalName));
+
+function compareOriginalNames(first: Photo, second: Photo): number {
+  const firstKey = getOriginalNameKey(first);
+  const secondKey = getOriginalNameKey(second);
   return Number(firstKey > secondKey) - Number(firstKey < secondKey);
 }
 
-/** Photos with the same time, such as undated ones from one import, sort by name. */
+/** Photos with the same time, such as undated ones from one import, sort by `originalName`, which a rename keeps. */
 export function sortPhotosByTime(photos: readonly Photo[]): Photo[] {
   return photos
     .map((photo) => ({ photo, time: Date.parse(getPhotoDate(photo)) }))
-    .sort((first, second) => first.time - second.time || compareNames(first.photo, second.photo))
+    .sort((first, second) => first.time - second.time || compareOriginalNames(first.photo, second.photo))
     .map(({ photo }) => photo);
 }
 
 export function sortPhotosByName(photos: readonly Photo[]): Photo[] {
-  return [...photos].sort(compareNames);
+  return sortBy(photos, (photo) => createSortKey(photo.displayName));
 }
 
 /** Allocates names that are unique in a folder. The photos in `releasedPhotoIds` give their names up. */

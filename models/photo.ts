@@ -45,6 +45,11 @@ export const photoSchema = z.object({
 export type Photo = z.infer<typeof photoSchema>;
 export type ImageFormat = Photo["format"];
 
+/** False for the formats in which transparency is common. */
+export function isOpaqueFormat(format: ImageFormat): boolean {
+  return format === "jpeg" || format === "heic";
+}
+
 const PHOTO_DEFAULTS = {
   takenAt: null,
   lat: null,

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Gallery } from "react-native-zoom-toolkit";
 import { useLayoutSize } from "@/hooks/use-layout-size";
 import { useTextDirection } from "@/hooks/use-text-direction";
-import type { Photo } from "@/models/photo";
+import { isOpaqueFormat, type Photo } from "@/models/photo";
 import { getPixelCount, scaleToFit } from "@/utils/size";
 import { PhotoImage, type PhotoImageProps } from "./photo-image";
 
@@ -42,7 +42,7 @@ export function PhotoPager({
           onIndexChange={onIndexChange}
           onTap={onPress}
           renderItem={(photo) => (
-            <View style={scaleToFit(photo, size)}>
+            <View className={isOpaqueFormat(photo.format) ? undefined : "bg-white"} style={scaleToFit(photo, size)}>
               <ImageComponent
                 photo={photo}
                 variant="uncached"

@@ -1,6 +1,6 @@
 import { noop } from "lodash-es";
 import { AppError } from "@/models/app-error";
-import type { ImageFormat } from "@/models/photo";
+import { type ImageFormat, isOpaqueFormat } from "@/models/photo";
 import type { ResizeOptions } from "@/platform/image-resizer";
 import type { ImageSource } from "@/platform/photo-library";
 import type { Platform } from "@/platform/platform";
@@ -84,9 +84,8 @@ export function createImageRenderer({
         throw pixelCountError;
       }
       const target = getResizeTarget(sourceInfo, bounds);
-      const isOpaque = sourceInfo.format === "jpeg" || sourceInfo.format === "heic";
       return runWithPixelBudget(getPixelCount(sourceInfo), async () => {
-        if (isOpaque || format === "png") {
+        if (isOpaqueFormat(sourceInfo.format) || format === "png") {
           return resizeToBytes(source, { target, format, quality });
         }
         const png = await resizeToBytes(source, { target, format: "png", quality: 1 });

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { AppText } from "@/components/ui/app-text";
@@ -12,7 +13,11 @@ const UNDO_DURATION_MS = 6000;
 /** Clears the tab bar and the main action above it. */
 const BOTTOM_OFFSET = 150;
 
-const styles = StyleSheet.create({ interactive: { pointerEvents: "box-none" }, inert: { pointerEvents: "none" } });
+const styles = StyleSheet.create({
+  container: { position: "absolute", start: 16, end: 16, alignItems: "center" },
+  interactive: { pointerEvents: "box-none" },
+  inert: { pointerEvents: "none" },
+});
 
 export function ToastHost(): ReactNode {
   const { t } = useTranslation();
@@ -30,9 +35,12 @@ export function ToastHost(): ReactNode {
     return null;
   }
   return (
-    <View
-      className="absolute inset-x-4 items-center"
-      style={[toast.onUndo ? styles.interactive : styles.inert, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    <KeyboardStickyView
+      style={[
+        styles.container,
+        toast.onUndo ? styles.interactive : styles.inert,
+        { bottom: insets.bottom + BOTTOM_OFFSET },
+      ]}
     >
       <View role="status" className="max-w-full flex-row items-center rounded-2xl bg-foreground shadow-lg">
         <AppText variant="callout" tone="background" className="shrink px-4 py-3">
@@ -52,6 +60,6 @@ export function ToastHost(): ReactNode {
           </Touchable>
         )}
       </View>
-    </View>
+    </KeyboardStickyView>
   );
 }

@@ -34,7 +34,7 @@ export function PinPad({ title, hint, error, disabled, onSubmit }: PinPadProps):
       <Touchable
         key={digit}
         disabled={disabled}
-        className="size-17 items-center justify-center rounded-full bg-card"
+        className="size-15 items-center justify-center rounded-full bg-card"
         onPress={() => {
           haptics.playFeedback("selection");
           setPin((value) => (value + digit).slice(0, PIN_LENGTH.max));
@@ -48,7 +48,7 @@ export function PinPad({ title, hint, error, disabled, onSubmit }: PinPadProps):
   }
 
   return (
-    <View className="items-center gap-3">
+    <View className="items-center gap-2">
       <AppText role="heading" variant="headline" align="center">
         {title}
       </AppText>
@@ -87,7 +87,7 @@ export function PinPad({ title, hint, error, disabled, onSubmit }: PinPadProps):
             icon="backspace-outline"
             tone="foreground"
             label={t("vault.backspace")}
-            className="size-17"
+            className="size-15"
             disabled={pin === ""}
             onPress={() => setPin(pin.slice(0, -1))}
           />
@@ -96,7 +96,7 @@ export function PinPad({ title, hint, error, disabled, onSubmit }: PinPadProps):
             icon="checkmark"
             tone="on-accent"
             label={t("vault.submitPin")}
-            className="size-17 bg-accent"
+            className="size-15 bg-accent"
             disabled={pin.length < PIN_LENGTH.min}
             onPress={() => {
               setPin("");

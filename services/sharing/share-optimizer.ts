@@ -6,7 +6,7 @@ import { requirePhoto } from "@/services/photos/photo-queries";
 import { assertFreeSpace } from "@/services/storage/disk-space";
 import type { Stores } from "@/store/stores";
 
-const RENDER_OPTIONS = { bounds: { width: 2048, height: 2048 }, quality: 0.8 };
+export const SHARE_RENDER_OPTIONS = { bounds: { width: 2048, height: 2048 }, quality: 0.8 };
 
 export interface ShareOptimizer {
   shareOptimizedPhoto(photoId: string, options: { keepLocation: boolean }): Promise<void>;
@@ -28,7 +28,7 @@ export function createShareOptimizer({
     async shareOptimizedPhoto(photoId, { keepLocation }) {
       entitlementService.assertFeatureAccess("shareOptimizer");
       const photo = requirePhoto(photoStore.getState(), photoId);
-      const image = await photoFileService.renderPhoto(photo, RENDER_OPTIONS);
+      const image = await photoFileService.renderPhoto(photo, SHARE_RENDER_OPTIONS);
       const bytes = writeCaptureMetadata(
         image.bytes,
         keepLocation ? photo : { takenAt: photo.takenAt, lat: null, lon: null },

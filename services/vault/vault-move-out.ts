@@ -22,7 +22,7 @@ export interface VaultMoveOut {
 
 interface Dependencies
   extends
-    Pick<Platform, "clock" | "cryptography" | "fileSystem" | "photoLibrary">,
+    Pick<Platform, "cryptography" | "fileSystem" | "photoLibrary">,
     Pick<Stores, "database" | "photoStore">,
     Pick<CoreServices, "photoFileService" | "photoService"> {
   vaultFiles: VaultFiles;

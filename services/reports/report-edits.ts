@@ -1,4 +1,4 @@
-import { difference, intersection, isEqual, takeRightWhile } from "lodash-es";
+import { difference, intersection, isEqual, takeRightWhile, union } from "lodash-es";
 import type { Photo } from "@/models/photo";
 import type { Report, ReportEntry } from "@/models/report";
 import type { RecordMap } from "@/store/collection-store";
@@ -28,10 +28,6 @@ export function reorderPhotos(report: Report, orderedPhotoIds: readonly string[]
   };
 }
 
-function getHeading(report: Report, photoId: string): string {
-  return report.entries[photoId]?.heading ?? "";
-}
-
 /** The next photo of the section gets a copy of an excluded photo's heading. */
 export function excludePhotos(report: Report, photoIds: readonly string[]): Report {
   const excludedIds = new Set(photoIds);
@@ -42,27 +38,35 @@ export function excludePhotos(report: Report, photoIds: readonly string[]): Repo
   return result;
 }
 
-/** Removes the copy that excludePhotos made: the heading stays only on the earlier of the two photos. */
-function removeCopiedHeading(report: Report, includedPhotoId: string): Report {
-  const heading = getHeading(report, includedPhotoId);
-  const photoIds = heading ? report.photoOrder.filter((id) => getHeading(report, id) === heading) : [];
-  const nextPhotoId = report.photoOrder[report.photoOrder.indexOf(includedPhotoId) + 1];
-  const redundantPhotoId = photoIds.find((id) => id === nextPhotoId) ?? includedPhotoId;
-  return photoIds.length > 1 ? updateEntries(report, [redundantPhotoId], { heading: "" }) : report;
+/** Removes the copies that excludePhotos made, which repeat the heading of their own section. */
+function removeRepeatedHeadings(report: Report): Report {
+  const sections = [...findSectionHeadings(report, () => true)];
+  const repeatedSections = sections.filter(([, heading], index) => heading === sections[index - 1]?.[1]);
+  return updateEntries(
+    report,
+    repeatedSections.map(([photoId]) => photoId),
+    { heading: "" },
+  );
 }
 
 /** Undoes the exclusion of one photo. */
 export function restorePhoto(report: Report, photoId: string, orderIndex: number): Report {
-  return removeCopiedHeading(movePhoto(report, photoId, orderIndex), photoId);
+  return removeRepeatedHeadings(movePhoto(report, photoId, orderIndex));
 }
 
 /** Keeps `defaultOrder` while the report still follows it. After a manual reorder, the photos are appended. */
 export function includePhotos(report: Report, photoIds: readonly string[], defaultOrder: readonly string[]): Report {
   const isInDefaultOrder = isEqual(reorderPhotos(report, defaultOrder).photoOrder, report.photoOrder);
-  const addedIds = difference(photoIds, report.photoOrder);
-  const extendedReport = { ...report, photoOrder: [...report.photoOrder, ...addedIds] };
-  const orderedReport = isInDefaultOrder ? reorderPhotos(extendedReport, defaultOrder) : extendedReport;
-  return addedIds.reduceRight(removeCopiedHeading, orderedReport);
+  const extendedReport = { ...report, photoOrder: union(report.photoOrder, photoIds) };
+  if (isInDefaultOrder) {
+    return removeRepeatedHeadings(reorderPhotos(extendedReport, defaultOrder));
+  }
+  // An appended photo is away from its section, which has kept the heading.
+  const headings = new Set(findSectionHeadings(report, () => true).values());
+  const displacedIds = difference(photoIds, report.photoOrder).filter((id) =>
+    headings.has(report.entries[id]?.heading ?? ""),
+  );
+  return updateEntries(extendedReport, displacedIds, { heading: "" });
 }
 
 /** Also clears the heading that the photo inherits from the deleted or vaulted photos directly before it. */

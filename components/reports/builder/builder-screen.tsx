@@ -1,8 +1,8 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { View } from "react-native";
 import type { DraftScreenProps } from "@/components/reports/draft-route";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -12,48 +12,53 @@ import { useGenerateReport } from "@/hooks/use-generate-report";
 import { useLayoutSize } from "@/hooks/use-layout-size";
 import { usePhotoPreparation } from "@/hooks/use-photo-preparation";
 import { useReportItems, useRevisions } from "@/hooks/use-report";
+import { useReportSplit } from "@/hooks/use-report-split";
+import { MAX_REPORT_PHOTOS } from "@/services/reports/report-limits";
 import type { ReportItem } from "@/services/reports/report-queries";
 import { CaptionRow } from "./caption-row";
 import { CaptionToolbar } from "./caption-toolbar";
 import { PhotoListHeader } from "./photo-list-header";
 import { ReportEstimate } from "./report-estimate";
 import { ReportForm } from "./report-form";
+import { useBuilderFocus } from "./use-builder-focus";
+
+const MAX_ROW_HEIGHT = 320;
 
 export function BuilderScreen({ report }: DraftScreenProps): ReactNode {
   const { t } = useTranslation();
   const items = useReportItems(report);
   const [latestRevision] = useRevisions(report.id);
   const generateReport = useGenerateReport(report.id);
+  const { resolvePhotoLimit } = useReportSplit(report.id);
   const listRef = useRef<FlashListRef<ReportItem>>(null);
   const { size: listSize, onLayout } = useLayoutSize();
-  const [activePhotoId, setActivePhotoId] = useState<string | null>(null);
+  const { activePhotoId, formFieldBottom, activateCaption, activateFormField, stopEditing } = useBuilderFocus(
+    report.id,
+  );
   const activeIndex = items.findIndex((item) => item.photo.id === activePhotoId);
   const activeItem = items[activeIndex];
+  const listHeight = listSize?.height ?? 0;
   usePhotoPreparation(report);
 
-  // Also runs when the keyboard changes the list's height, so the keyboard never covers the active caption.
-  useEffect(() => {
+  function revealActiveField(): void {
     if (activeIndex >= 0) {
-      void listRef.current?.scrollToIndex({ index: activeIndex, viewPosition: 0.3 });
+      // The caption is at the bottom of its row, so a short list aligns the bottom edges.
+      void listRef.current?.scrollToIndex({ index: activeIndex, viewPosition: listHeight < MAX_ROW_HEIGHT ? 1 : 0.3 });
+    } else if (formFieldBottom > listHeight) {
+      listRef.current?.scrollToOffset({ offset: formFieldBottom - listHeight });
     }
-  }, [activeIndex, listSize?.height]);
-
-  useEffect(() => {
-    const subscription = Keyboard.addListener("keyboardDidHide", () => setActivePhotoId(null));
-    return () => subscription.remove();
-  }, []);
-
-  function stopCaptioning(): void {
-    setActivePhotoId(null);
-    Keyboard.dismiss();
   }
+
+  // The keyboard changes the list's height, and must never cover the active field.
+  const revealAfterChange = useEffectEvent(revealActiveField);
+  useEffect(() => revealAfterChange(), [activeIndex, formFieldBottom, listHeight]);
 
   function activateNextCaption(): void {
     const nextItem = items[activeIndex + 1];
     if (nextItem) {
-      setActivePhotoId(nextItem.photo.id);
+      activateCaption(nextItem.photo.id);
     } else {
-      stopCaptioning();
+      stopEditing();
     }
   }
 
@@ -78,12 +83,15 @@ export function BuilderScreen({ report }: DraftScreenProps): ReactNode {
             items={items}
             activeItem={activeItem}
             onNext={activateNextCaption}
-            onDone={stopCaptioning}
+            onDone={stopEditing}
           />
         ) : (
           <>
             <ReportEstimate report={report} />
-            <Button label={t("builder.generate")} onPress={generateReport.run} />
+            <Button
+              label={t("builder.generate")}
+              onPress={items.length > MAX_REPORT_PHOTOS ? resolvePhotoLimit.run : generateReport.run}
+            />
           </>
         )
       }
@@ -96,9 +104,10 @@ export function BuilderScreen({ report }: DraftScreenProps): ReactNode {
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={stopEditing}
           ListHeaderComponent={
             <View className="gap-5 pt-1">
-              <ReportForm report={report} onFieldFocus={() => setActivePhotoId(null)} />
+              <ReportForm report={report} onFieldFocus={activateFormField} />
               <PhotoListHeader report={report} photos={items.map((item) => item.photo)} />
             </View>
           }
@@ -108,8 +117,9 @@ export function BuilderScreen({ report }: DraftScreenProps): ReactNode {
               {...item}
               reportId={report.id}
               isActive={item === activeItem}
-              onActivate={setActivePhotoId}
+              onActivate={activateCaption}
               onSubmit={item === activeItem ? activateNextCaption : undefined}
+              onResize={item === activeItem ? revealActiveField : undefined}
             />
           )}
         />

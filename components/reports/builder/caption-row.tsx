@@ -12,7 +12,6 @@ import { TextField } from "@/components/ui/text-field";
 import { Touchable } from "@/components/ui/touchable";
 import { useDraftEditor } from "@/hooks/use-draft-editor";
 import { useReportPhotoMenu } from "@/hooks/use-report-photo-menu";
-import { useServices } from "@/lib/app-context";
 import { REPORT_TEXT_LIMITS } from "@/services/reports/report-limits";
 import type { ReportItem } from "@/services/reports/report-queries";
 import { isolateLeftToRight } from "@/utils/text";
@@ -21,8 +20,9 @@ interface CaptionRowProps extends ReportItem {
   reportId: string;
   isActive: boolean;
   onActivate: (photoId: string) => void;
-  /** Only the active row receives it. */
+  /** Only the active row receives these two. */
   onSubmit?: () => void;
+  onResize?: () => void;
 }
 
 export function CaptionRow({
@@ -35,21 +35,22 @@ export function CaptionRow({
   isActive,
   onActivate,
   onSubmit,
+  onResize,
 }: CaptionRowProps): ReactNode {
   const { t } = useTranslation();
-  const { reportDraftService } = useServices();
   const { setEntries } = useDraftEditor(reportId);
   const openMenu = useReportPhotoMenu(reportId);
   const inputRef = useRef<TextInput>(null);
 
+  // Also runs after a toolbar button has changed the caption, so that typing can continue.
   useEffect(() => {
     if (isActive) {
       inputRef.current?.focus();
     }
-  }, [isActive, photo.id]);
+  }, [isActive, photo.id, caption]);
 
   return (
-    <View testID="caption-row" className="gap-2 pt-3">
+    <View testID="caption-row" className="gap-2 pt-3" onLayout={() => onResize?.()}>
       {heading ? (
         <View className="flex-row items-center gap-2 px-1 pt-2">
           <AppIcon name="bookmark" size={16} />
@@ -100,10 +101,11 @@ export function CaptionRow({
             limit={REPORT_TEXT_LIMITS.caption}
             returnKeyType="next"
             submitBehavior="submit"
+            // submitBehavior overrides this on a phone. react-native-web reads only this.
+            blurOnSubmit
             className="min-h-17 bg-background px-2.5 py-1.5 text-[15px]"
             onChangeText={(text) => setEntries([photo.id], { caption: text })}
             onFocus={() => onActivate(photo.id)}
-            onBlur={() => reportDraftService.addRecentPhrase(caption)}
             onSubmitEditing={onSubmit}
           />
         </View>

@@ -1,5 +1,5 @@
 import { without } from "lodash-es";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -28,7 +28,16 @@ export function CaptionToolbar({ reportId, items, activeItem, onNext, onDone }: 
   const { recentPhrases } = useStore(useStores().reportPreferencesStore);
   const { photo, caption } = activeItem;
   const previousCaption = items[items.indexOf(activeItem) - 1]?.caption ?? "";
+  // The keyboard would hide a toast, so the button itself offers to restore the text that it replaced.
+  const [replacedItem, setReplacedItem] = useState<ReportItem | null>(null);
+  const replacedCaption =
+    replacedItem?.photo.id === photo.id && caption === previousCaption ? replacedItem.caption : "";
   const phrases = suggestPhrases(recentPhrases, caption);
+
+  function copyPreviousCaption(): void {
+    setReplacedItem(activeItem);
+    setEntries([photo.id], { caption: previousCaption });
+  }
 
   async function applyToSelection(): Promise<void> {
     const otherItems = without(items, activeItem);
@@ -64,13 +73,21 @@ export function CaptionToolbar({ reportId, items, activeItem, onNext, onDone }: 
         ))}
       </PillScroller>
       <View className="flex-row items-center justify-between gap-2 pb-1">
-        <Pill
-          icon="arrow-up"
-          label={t("builder.sameAsPrevious")}
-          disabled={!previousCaption}
-          className="shrink"
-          onPress={() => setEntries([photo.id], { caption: previousCaption })}
-        />
+        {replacedCaption ? (
+          <Pill
+            icon="arrow-undo-outline"
+            label={t("common.undo")}
+            onPress={() => setEntries([photo.id], { caption: replacedCaption })}
+          />
+        ) : (
+          <Pill
+            icon="arrow-up"
+            label={t("builder.sameAsPrevious")}
+            disabled={!previousCaption || caption === previousCaption}
+            className="shrink"
+            onPress={copyPreviousCaption}
+          />
+        )}
         <View className="flex-row">
           <Button variant="plain" isCompact label={t("common.done")} onPress={onDone} />
           {activeItem !== items.at(-1) && (

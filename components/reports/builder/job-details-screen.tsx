@@ -38,8 +38,8 @@ export function JobDetailsScreen({ report }: DraftScreenProps): ReactNode {
   return (
     <StackScreen title={t("builder.jobDetails")} subtitle={t("builder.allOptional")} footer={<DoneButton />}>
       <FormScrollView>
-        <DraftTextField report={report} field="client" label={t("pdf.client")} autoCapitalize="words" />
-        <DraftTextField report={report} field="address" label={t("pdf.address")} autoCapitalize="words" />
+        <DraftTextField reportId={report.id} field="client" label={t("pdf.client")} autoCapitalize="words" />
+        <DraftTextField reportId={report.id} field="address" label={t("pdf.address")} autoCapitalize="words" />
         <RowGroup>
           <ListRow
             icon="calendar-outline"

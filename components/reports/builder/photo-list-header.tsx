@@ -5,10 +5,9 @@ import { View } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { Pill, PillScroller } from "@/components/ui/pill";
 import { SectionLabel } from "@/components/ui/section";
-import { useAction } from "@/hooks/use-action";
 import { useDraftEditor } from "@/hooks/use-draft-editor";
-import { useServices } from "@/lib/app-context";
-import { showDialog, showMenu } from "@/lib/overlays";
+import { useReportSplit } from "@/hooks/use-report-split";
+import { showMenu } from "@/lib/overlays";
 import { showToast } from "@/lib/toast";
 import type { Photo } from "@/models/photo";
 import type { Report } from "@/models/report";
@@ -19,7 +18,7 @@ import { getIds } from "@/utils/get-ids";
 
 export function PhotoListHeader({ report, photos }: { report: Report; photos: Photo[] }): ReactNode {
   const { t } = useTranslation();
-  const { reportDraftService } = useServices();
+  const { splitReport } = useReportSplit(report.id);
   const { editDraft } = useDraftEditor(report.id);
   const isOverLimit = photos.length > MAX_REPORT_PHOTOS;
   const choosePhotos = (): void => router.navigate(`/report/${report.id}/photos`);
@@ -35,21 +34,6 @@ export function PhotoListHeader({ report, photos }: { report: Report; photos: Ph
       { label: t("builder.sortByName"), icon: "text-outline", onPress: () => applyOrder(sortPhotosByName(photos)) },
     ]);
   }
-
-  const splitReport = useAction(async () => {
-    const parts = reportDraftService.splitDraft(
-      report.id,
-      (title, partNumber) => `${title} ${t("builder.partSuffix", { partNumber })}`,
-    );
-    await showDialog({
-      title: t("builder.splitDone"),
-      message: t("builder.splitMessage"),
-      details: parts.map((part) => ({
-        title: part.title,
-        subtitle: t("common.photoCount", { count: part.photoOrder.length }),
-      })),
-    });
-  });
 
   return (
     <View className="gap-1">

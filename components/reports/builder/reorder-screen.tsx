@@ -1,81 +1,77 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
-import { PhotoImage } from "@/components/photos/photo-image";
+import { createStore } from "zustand/vanilla";
 import type { DraftScreenProps } from "@/components/reports/draft-route";
-import { Badge } from "@/components/ui/badge";
 import { DoneButton } from "@/components/ui/done-button";
 import { StackScreen } from "@/components/ui/stack-screen";
 import { useDraftEditor } from "@/hooks/use-draft-editor";
 import { useReportItems } from "@/hooks/use-report";
 import { useReportPhotoMenu } from "@/hooks/use-report-photo-menu";
 import { usePlatform } from "@/lib/app-context";
-import type { Photo } from "@/models/photo";
 import { reorderPhotos } from "@/services/reports/report-edits";
+import type { Size } from "@/utils/size";
+import { ReorderTile, type TileWindow } from "./reorder-tile";
 
-function ReorderTile({
-  photo,
-  position,
-  hasHeading,
-  onPress,
-}: {
-  photo: Photo;
-  position: number;
-  hasHeading: boolean;
-  onPress: (photo: Photo) => void;
-}): ReactNode {
-  return (
-    <Sortable.Touchable onTap={() => onPress(photo)}>
-      <View
-        accessible
-        role="button"
-        aria-label={`${position}. ${photo.displayName}`}
-        accessibilityActions={[{ name: "activate" }]}
-        onAccessibilityAction={() => onPress(photo)}
-        className="aspect-square w-full overflow-hidden rounded-xl bg-fill"
-      >
-        <PhotoImage photo={photo} />
-        <View className="absolute start-1 top-1">
-          <Badge icon={hasHeading ? "bookmark" : undefined} label={String(position)} />
-        </View>
-      </View>
-    </Sortable.Touchable>
-  );
+const COLUMN_COUNT = 4;
+const TILE_GAP = 8;
+const GUTTER = 16;
+const OVERSCAN_ROW_COUNT = 3;
+
+function getIndexRange(scrollOffset: number, screenSize: Size): Pick<TileWindow, "startIndex" | "endIndex"> {
+  const rowHeight = (screenSize.width - 2 * GUTTER + TILE_GAP) / COLUMN_COUNT;
+  return {
+    startIndex: (Math.floor(scrollOffset / rowHeight) - OVERSCAN_ROW_COUNT) * COLUMN_COUNT,
+    endIndex: (Math.floor((scrollOffset + screenSize.height) / rowHeight) + OVERSCAN_ROW_COUNT) * COLUMN_COUNT,
+  };
 }
 
 export function ReorderScreen({ report }: DraftScreenProps): ReactNode {
   const { t } = useTranslation();
   const { haptics } = usePlatform();
+  const screenSize = useWindowDimensions();
   const items = useReportItems(report);
   const { editDraft } = useDraftEditor(report.id);
   const openMenu = useReportPhotoMenu(report.id);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const [windowStore] = useState(() =>
+    createStore<TileWindow>(() => ({ ...getIndexRange(0, screenSize), draggedPhotoId: null })),
+  );
+
+  function startDrag(photoId: string): void {
+    windowStore.setState({ draggedPhotoId: photoId });
+    haptics.playFeedback("selection");
+  }
 
   return (
     <StackScreen title={t("builder.reorder")} subtitle={t("builder.reorderHint")} footer={<DoneButton />}>
-      <Animated.ScrollView ref={scrollRef} contentContainerStyle={{ padding: 16 }}>
+      <Animated.ScrollView
+        ref={scrollRef}
+        contentContainerStyle={{ padding: GUTTER }}
+        onScroll={({ nativeEvent }) => windowStore.setState(getIndexRange(nativeEvent.contentOffset.y, screenSize))}
+      >
         <Sortable.Grid
           data={items}
           keyExtractor={(item) => item.photo.id}
-          columns={4}
-          rowGap={8}
-          columnGap={8}
+          columns={COLUMN_COUNT}
+          rowGap={TILE_GAP}
+          columnGap={TILE_GAP}
           scrollableRef={scrollRef}
           itemEntering={null}
           itemExiting={null}
-          onDragStart={() => haptics.playFeedback("selection")}
-          onDragEnd={({ data }) =>
-            editDraft((draft) =>
-              reorderPhotos(
-                draft,
-                data.map((item) => item.photo.id),
-              ),
-            )
-          }
-          renderItem={({ item, index }) => (
-            <ReorderTile photo={item.photo} position={index + 1} hasHeading={item.heading !== ""} onPress={openMenu} />
+          inactiveItemOpacity={1}
+          onDragStart={({ key }) => startDrag(key)}
+          onDragEnd={({ indexToKey }) => editDraft((draft) => reorderPhotos(draft, indexToKey))}
+          renderItem={({ item: { photo, heading }, index }) => (
+            <ReorderTile
+              photo={photo}
+              index={index}
+              hasHeading={heading !== ""}
+              windowStore={windowStore}
+              onPress={openMenu}
+            />
           )}
         />
       </Animated.ScrollView>

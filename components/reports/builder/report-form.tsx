@@ -1,19 +1,49 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ComponentProps, type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { type LayoutChangeEvent, type TextInput, View } from "react-native";
 import { RowGroup } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import type { Report } from "@/models/report";
 import { DraftTextField } from "./draft-text-field";
 
-export function ReportForm({ report, onFieldFocus }: { report: Report; onFieldFocus: () => void }): ReactNode {
+/** The list's top padding and a margin under the field. */
+const FIELD_MARGIN = 12;
+
+interface ReportFormProps {
+  report: Report;
+  /** `fieldBottom` is measured from the top of the list. */
+  onFieldFocus: (fieldBottom: number) => void;
+}
+
+function FormField({
+  onFieldFocus,
+  ...fieldProps
+}: Pick<ReportFormProps, "onFieldFocus"> & ComponentProps<typeof DraftTextField>): ReactNode {
+  const bottomRef = useRef(0);
+  const inputRef = useRef<TextInput>(null);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    bottomRef.current = layout.y + layout.height + FIELD_MARGIN;
+    if (inputRef.current?.isFocused()) {
+      onFieldFocus(bottomRef.current);
+    }
+  }
+
+  return (
+    <View onLayout={handleLayout}>
+      <DraftTextField {...fieldProps} ref={inputRef} onFocus={() => onFieldFocus(bottomRef.current)} />
+    </View>
+  );
+}
+
+export function ReportForm({ report, onFieldFocus }: ReportFormProps): ReactNode {
   const { t } = useTranslation();
-  const fieldProps = { report, onFocus: onFieldFocus };
+  const fieldProps = { reportId: report.id, onFieldFocus };
   return (
     <View className="gap-3">
-      <DraftTextField {...fieldProps} field="title" label={t("builder.reportTitle")} />
-      <DraftTextField
+      <FormField {...fieldProps} field="title" label={t("builder.reportTitle")} />
+      <FormField
         {...fieldProps}
         field="referenceNumber"
         label={t("builder.reference")}
@@ -21,7 +51,7 @@ export function ReportForm({ report, onFieldFocus }: { report: Report; onFieldFo
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <DraftTextField {...fieldProps} field="description" label={t("photos.fields.description")} className="min-h-16" />
+      <FormField {...fieldProps} field="description" label={t("photos.fields.description")} className="min-h-16" />
       <RowGroup>
         <ListRow
           hasChevron

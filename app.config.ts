@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import type { ExpoConfig } from "expo/config";
-import { withGradleProperties } from "expo/config-plugins";
+import { AndroidConfig, withAndroidManifest, withGradleProperties } from "expo/config-plugins";
 
 const BRAND_COLOR = "#0B7A75";
 const LOCALES_DIRECTORY = path.join(__dirname, "locales");
@@ -33,7 +33,29 @@ function withLargerAsyncStorage(config: ExpoConfig): ExpoConfig {
   });
 }
 
-export default withLargerAsyncStorage({
+/**
+ * expo-screen-capture declares READ_MEDIA_IMAGES with maxSdkVersion 33. The manifest merger would copy that limit
+ * to the app's own declaration, and the photo library would be unreadable from Android 14 on.
+ */
+function withUnlimitedPhotoPermission(config: ExpoConfig): ExpoConfig {
+  const name = "android.permission.READ_MEDIA_IMAGES";
+  return withAndroidManifest(config, (manifestConfig) => {
+    const { manifest } = manifestConfig.modResults;
+    const otherPermissions = (manifest["uses-permission"] ?? []).filter((item) => item.$["android:name"] !== name);
+    manifest["uses-permission"] = [...otherPermissions, { $: { "android:name": name, "tools:node": "replace" } }];
+    return manifestConfig;
+  });
+}
+
+/** expo-file-system reads a whole file into the Java heap, which is too small by default for the largest photos. */
+function withLargeHeap(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (manifestConfig) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults).$["android:largeHeap"] = "true";
+    return manifestConfig;
+  });
+}
+
+const appConfig: ExpoConfig = {
   name: "ShotDocket",
   slug: "shotdocket",
   scheme: "shotdocket",
@@ -63,9 +85,13 @@ export default withLargerAsyncStorage({
       backgroundColor: BRAND_COLOR,
     },
     // Added by the template or by a library's manifest, but unused.
-    blockedPermissions: ["RECORD_AUDIO", "READ_MEDIA_AUDIO", "READ_MEDIA_VIDEO", "SYSTEM_ALERT_WINDOW"].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      "ACCESS_WIFI_STATE",
+      "RECORD_AUDIO",
+      "READ_MEDIA_AUDIO",
+      "READ_MEDIA_VIDEO",
+      "SYSTEM_ALERT_WINDOW",
+    ].map((name) => `android.permission.${name}`),
   },
   plugins: [
     "expo-router",
@@ -87,4 +113,6 @@ export default withLargerAsyncStorage({
     ["expo-localization", { supportedLocales: LANGUAGES.map(toNativeLocale) }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
-});
+};
+
+export default withLargeHeap(withUnlimitedPhotoPermission(withLargerAsyncStorage(appConfig)));

@@ -3,11 +3,11 @@ import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import type { FileSharer } from "@/platform/file-sharer";
 import type { FileRef } from "@/platform/file-system";
-import { toExpoFile } from "./file-uris";
+import { toExpoFile, toFileUri } from "./file-uris";
 import { hasNativeErrorCode } from "./native-error";
 
 function shareFile(file: FileRef, mimeType: string): Promise<void> {
-  return shareAsync(toExpoFile(file).uri, { mimeType });
+  return shareAsync(toFileUri(file), { mimeType });
 }
 
 export const fileSharer: FileSharer = {

@@ -1,10 +1,10 @@
 import { composeAsync, isAvailableAsync } from "expo-mail-composer";
 import type { MailComposer } from "@/platform/mail-composer";
-import { toExpoFile } from "./file-uris";
+import { toFileUri } from "./file-uris";
 
 export const mailComposer: MailComposer = {
   isAvailable: isAvailableAsync,
   async composeMail({ subject, attachment }) {
-    await composeAsync({ subject, attachments: [toExpoFile(attachment).uri] });
+    await composeAsync({ subject, attachments: [toFileUri(attachment)] });
   },
 };

@@ -2,7 +2,7 @@ import { File } from "expo-file-system";
 import { Asset, AssetField, MediaSubtype, MediaType, Query } from "expo-media-library";
 import { Platform } from "react-native";
 import type { PhotoLibrary } from "@/platform/photo-library";
-import { toExpoFile } from "./file-uris";
+import { toFileUri } from "./file-uris";
 
 /** The iOS-only Asset methods throw synchronously on Android. */
 const IS_IOS = Platform.OS === "ios";
@@ -12,6 +12,19 @@ async function getAssetFile(assetId: string): Promise<File> {
   return new File(await new Asset(assetId).getUri());
 }
 
+const localAssetIds = new Set<string>();
+
+/**
+ * getIsInCloud makes Photos prepare the image for editing, which is too slow to repeat whenever a tile appears.
+ * An asset that iOS offloads later is still readable, because reading downloads it.
+ */
+async function isCloudOnly(asset: Asset): Promise<boolean> {
+  if (!localAssetIds.has(asset.id) && !(await asset.getIsInCloud())) {
+    localAssetIds.add(asset.id);
+  }
+  return !localAssetIds.has(asset.id);
+}
+
 export const photoLibrary: PhotoLibrary = {
   retainsDeletedAssets: IS_IOS,
   async getAssetStatus(assetId) {
@@ -19,14 +32,12 @@ export const photoLibrary: PhotoLibrary = {
       const asset = new Asset(assetId);
       // getFilename rejects for a missing asset on both systems. getModificationTime gives null on Android.
       const [, modifiedAt] = await Promise.all([asset.getFilename(), asset.getModificationTime()]);
-      // For an asset that exists, the offline request fails only when the data is not on the device.
-      const isCloudOnly = IS_IOS && (await asset.getIsInCloud().catch(() => true));
-      return { availability: isCloudOnly ? "cloudOnly" : "available", modifiedAt };
+      return { availability: IS_IOS && (await isCloudOnly(asset)) ? "cloudOnly" : "available", modifiedAt };
     } catch {
       return { availability: "missing", modifiedAt: null };
     }
   },
-  createAsset: async (file) => (await Asset.create(toExpoFile(file).uri)).id,
+  createAsset: async (file) => (await Asset.create(toFileUri(file))).id,
   readAsset: async (assetId) => (await getAssetFile(assetId)).bytes(),
   getAssetByteSize: async (assetId) => (await getAssetFile(assetId)).size,
   isLivePhoto: async (assetId) =>

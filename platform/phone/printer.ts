@@ -1,6 +1,6 @@
 import { printAsync, printToFileAsync } from "expo-print";
 import type { Printer } from "@/platform/printer";
-import { parseModuleOutputUri, toExpoFile } from "./file-uris";
+import { parseModuleOutputUri, toFileUri } from "./file-uris";
 import { hasNativeErrorCode } from "./native-error";
 
 export const printer: Printer = {
@@ -17,7 +17,7 @@ export const printer: Printer = {
   },
   async printPdf(file) {
     try {
-      await printAsync({ uri: toExpoFile(file).uri });
+      await printAsync({ uri: toFileUri(file) });
     } catch (error) {
       // iOS rejects when the user cancels the dialog.
       if (!hasNativeErrorCode(error, "ERR_PRINT_INCOMPLETE")) {

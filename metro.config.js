@@ -1,4 +1,11 @@
 const { getDefaultConfig } = require("expo/metro-config");
 const { withUniwindConfig } = require("uniwind/metro");
 
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), { cssEntryFile: "./theme.css" });
+const config = getDefaultConfig(__dirname);
+
+// With inline requires a phone evaluates a module at its first use, so pdf-lib and exifreader do not delay the launch.
+config.transformer.getTransformOptions = async (_entryFiles, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform !== "web" },
+});
+
+module.exports = withUniwindConfig(config, { cssEntryFile: "./theme.css" });

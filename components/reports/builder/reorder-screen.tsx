@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
+import { LayoutDirection } from "uniwind";
 import { createStore } from "zustand/vanilla";
 import type { DraftScreenProps } from "@/components/reports/draft-route";
 import { DoneButton } from "@/components/ui/done-button";
@@ -52,28 +53,31 @@ export function ReorderScreen({ report }: DraftScreenProps): ReactNode {
         contentContainerStyle={{ padding: GUTTER }}
         onScroll={({ nativeEvent }) => windowStore.setState(getIndexRange(nativeEvent.contentOffset.y, screenSize))}
       >
-        <Sortable.Grid
-          data={items}
-          keyExtractor={(item) => item.photo.id}
-          columns={COLUMN_COUNT}
-          rowGap={TILE_GAP}
-          columnGap={TILE_GAP}
-          scrollableRef={scrollRef}
-          itemEntering={null}
-          itemExiting={null}
-          inactiveItemOpacity={1}
-          onDragStart={({ key }) => startDrag(key)}
-          onDragEnd={({ indexToKey }) => editDraft((draft) => reorderPhotos(draft, indexToKey))}
-          renderItem={({ item: { photo, heading }, index }) => (
-            <ReorderTile
-              photo={photo}
-              index={index}
-              hasHeading={heading !== ""}
-              windowStore={windowStore}
-              onPress={openMenu}
-            />
-          )}
-        />
+        {/* The grid positions its tiles with `left`, which a mirrored layout would move against the finger. */}
+        <LayoutDirection rtl={false}>
+          <Sortable.Grid
+            data={items}
+            keyExtractor={(item) => item.photo.id}
+            columns={COLUMN_COUNT}
+            rowGap={TILE_GAP}
+            columnGap={TILE_GAP}
+            scrollableRef={scrollRef}
+            itemEntering={null}
+            itemExiting={null}
+            inactiveItemOpacity={1}
+            onDragStart={({ key }) => startDrag(key)}
+            onDragEnd={({ indexToKey }) => editDraft((draft) => reorderPhotos(draft, indexToKey))}
+            renderItem={({ item: { photo, heading }, index }) => (
+              <ReorderTile
+                photo={photo}
+                index={index}
+                hasHeading={heading !== ""}
+                windowStore={windowStore}
+                onPress={openMenu}
+              />
+            )}
+          />
+        </LayoutDirection>
       </Animated.ScrollView>
     </StackScreen>
   );

@@ -22,6 +22,7 @@ export function useBuilderFocus(reportId: string): BuilderFocus {
   const { reportStore } = useStores();
   const [focus, setFocus] = useState(NO_FOCUS);
   const { activePhotoId } = focus;
+  const isEditing = focus !== NO_FOCUS;
 
   function stopEditing(): void {
     setFocus(NO_FOCUS);
@@ -31,9 +32,11 @@ export function useBuilderFocus(reportId: string): BuilderFocus {
   // Android's back button hides the keyboard but leaves the field focused.
   const handleKeyboardHide = useEffectEvent(stopEditing);
   useEffect(() => {
-    const subscription = Keyboard.addListener("keyboardDidHide", handleKeyboardHide);
-    return () => subscription.remove();
-  }, []);
+    if (isEditing) {
+      const subscription = Keyboard.addListener("keyboardDidHide", () => handleKeyboardHide());
+      return () => subscription.remove();
+    }
+  }, [isEditing]);
 
   // An edited caption becomes a recent phrase when the user leaves it.
   useEffect(() => {

@@ -29,7 +29,7 @@ export function PaywallHero({ feature, folderId }: { feature: Feature; folderId?
           <AppIcon name={FEATURE_ICONS[feature]} size={32} tone="on-accent" />
         </View>
       )}
-      <View className="shrink grow basis-36 gap-1.5">
+      <View className="shrink grow basis-32 gap-1.5">
         <AppText role="heading" variant="title" maxFontSizeMultiplier={1.2}>
           {t(`features.${feature}.name`)}
         </AppText>

@@ -16,6 +16,7 @@ import type { PaidTier } from "@/models/entitlement";
 import { type Feature, getRecommendedTier, hasFeature, isTierAtLeast } from "@/services/tiers/feature-tiers";
 import { canStartTrial } from "@/services/tiers/plan";
 import { OfferCard } from "./offer-card";
+import { OutcomeMessage } from "./outcome-message";
 import { PaywallHero } from "./paywall-hero";
 import { TierComparison } from "./tier-comparison";
 
@@ -49,7 +50,7 @@ export function Paywall({ feature, folderId, notice }: PaywallProps): ReactNode 
 
   const footer = purchaseService.isAvailable && (
     <>
-      {outcome && <Banner message={t(`paywall.outcomes.${outcome}`)} />}
+      {outcome && <OutcomeMessage outcome={outcome} />}
       <Button
         label={getPurchaseLabel()}
         disabled={!selectedOffer || isAlreadyOrdered}

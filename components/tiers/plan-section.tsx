@@ -7,11 +7,34 @@ import { Section } from "@/components/ui/section";
 import { useAction } from "@/hooks/use-action";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useEntitlement, usePlan } from "@/hooks/use-plan";
+import { useThemeColor } from "@/hooks/use-theme-color";
 import { useServices } from "@/lib/app-context";
+import type { IconName } from "@/lib/icon-name";
 import { showDialog } from "@/lib/overlays";
 import { canStartTrial, isOnTrial } from "@/services/tiers/plan";
 import type { StoreOutcome } from "@/services/tiers/purchase-service";
 import { PlanNotice } from "./plan-notice";
+
+interface StoreRequestRowProps {
+  icon: IconName;
+  title: string;
+  sendRequest: () => Promise<StoreOutcome>;
+}
+
+function StoreRequestRow({ sendRequest, ...rowProps }: StoreRequestRowProps): ReactNode {
+  const { t } = useTranslation();
+  const color = useThemeColor("accent");
+  const storeRequest = useAction(async () => {
+    void showDialog({ title: t(`paywall.outcomes.${await sendRequest()}`) });
+  });
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={storeRequest.isRunning && <ActivityIndicator aria-hidden color={color} />}
+      onPress={storeRequest.run}
+    />
+  );
+}
 
 export function PlanSection(): ReactNode {
   const { t } = useTranslation();
@@ -19,10 +42,6 @@ export function PlanSection(): ReactNode {
   const { purchaseService } = useServices();
   const plan = usePlan();
   const { expiresAt, pendingTier, scheduledTier, trialEndsAt } = useEntitlement();
-  const storeRequest = useAction(async (sendRequest: () => Promise<StoreOutcome>) => {
-    const outcome = await sendRequest();
-    await showDialog({ title: t(`paywall.outcomes.${outcome}`) });
-  });
 
   function describeRenewal(): string | undefined {
     if (plan.paidTier === "free" || plan.graceEndsAt !== null || !expiresAt) {
@@ -67,17 +86,16 @@ export function PlanSection(): ReactNode {
           onPress={() => router.navigate("/paywall")}
         />
         {purchaseService.isAvailable && canStartTrial(plan) && (
-          <ListRow
+          <StoreRequestRow
             icon="gift-outline"
             title={t("paywall.startTrial")}
-            onPress={() => storeRequest.run(purchaseService.startTrial)}
+            sendRequest={purchaseService.startTrial}
           />
         )}
-        <ListRow
+        <StoreRequestRow
           icon="refresh-outline"
           title={t("paywall.restore")}
-          trailing={storeRequest.isRunning && <ActivityIndicator aria-hidden />}
-          onPress={() => storeRequest.run(purchaseService.restorePurchases)}
+          sendRequest={purchaseService.restorePurchases}
         />
       </Section>
     </>

@@ -24,7 +24,7 @@ export function SampleReportPage({ folderId }: { folderId?: string }): ReactNode
         accessible
         role="img"
         aria-label={t("paywall.samplePage", { name: title })}
-        className="h-52 w-37 gap-1 rounded-md bg-card p-2.5 shadow-lg"
+        className="h-48 w-34 gap-1 rounded-md bg-card p-2.5 shadow-lg"
       >
         <View className="border-b-2 border-accent pb-1">
           <AppText {...PAGE_TEXT_PROPS} className="text-[10px] font-bold">
@@ -33,11 +33,11 @@ export function SampleReportPage({ folderId }: { folderId?: string }): ReactNode
         </View>
         {[photos[0], photos[1]].map((photo, index) => (
           <View key={index} className="flex-1 gap-0.5">
-            <View className="flex-1 bg-background">
+            <View className="flex-1">
               {photo ? (
                 <PhotoImage photo={photo} contentFit="contain" />
               ) : (
-                <View className="m-auto">
+                <View className="flex-1 items-center justify-center bg-background">
                   <AppIcon name="image-outline" tone="muted" />
                 </View>
               )}

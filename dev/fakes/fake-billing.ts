@@ -41,14 +41,25 @@ export function updateStoreEntitlement(controls: Controls, changes: Partial<Enti
 }
 
 export function createFakeBilling(controls: Controls): Billing {
+  /** A pending purchase gets the outcome of the first other store mode. */
+  function settlePendingPurchase(): void {
+    const { storeMode, storeEntitlement } = controls.getState();
+    const { pendingTier } = storeEntitlement;
+    if (pendingTier && storeMode !== "pending") {
+      const subscription = createSubscription(pendingTier, getTrueTime(controls));
+      updateStoreEntitlement(controls, storeMode === "succeed" ? subscription : { pendingTier: null });
+    }
+  }
+
   /** Connects, and renews or ends a subscription whose period is over. */
   async function getEntitlement(): Promise<Entitlement> {
     await waitWhileHanging(controls, "storeMode");
-    const { isOnline, storeMode, storeEntitlement } = controls.getState();
+    const { isOnline, storeMode } = controls.getState();
     if (!isOnline || storeMode === "unreachable") {
       throw new Error("The fake store is unreachable");
     }
-    const { tier, scheduledTier, expiresAt } = storeEntitlement;
+    settlePendingPurchase();
+    const { tier, scheduledTier, expiresAt } = controls.getState().storeEntitlement;
     const time = getTrueTime(controls);
     const hasExpired = expiresAt !== null && Date.parse(expiresAt) <= time;
     return updateStoreEntitlement(controls, hasExpired ? createSubscription(scheduledTier ?? tier, time) : {});

@@ -67,10 +67,12 @@ export function createImageRenderer({
 }: Dependencies): ImageRenderer {
   const runWithPixelBudget = createWeightedSemaphore(MAX_CONCURRENT_PIXELS);
 
-  function resizeToBytes(source: ImageSource, options: ResizeOptions): Promise<RenderedImage> {
+  function resizeToBytes(source: ImageSource, sourceSize: Size, options: ResizeOptions): Promise<RenderedImage> {
     return tempFileService.runWithLease(async (lease) => {
       lease.retainModuleOutput("imageResizer");
-      const { file, width, height } = await imageResizer.resizeImage(source, options);
+      const { file, width, height } = await runWithPixelBudget(getPixelCount(sourceSize), () =>
+        imageResizer.resizeImage(source, options),
+      );
       const bytes = await fileSystem.readFile(file);
       await fileSystem.deleteFile(file).catch(noop);
       return { bytes, width, height };
@@ -84,13 +86,15 @@ export function createImageRenderer({
         throw pixelCountError;
       }
       const target = getResizeTarget(sourceInfo, bounds);
-      return runWithPixelBudget(getPixelCount(sourceInfo), async () => {
-        if (isOpaqueFormat(sourceInfo.format) || format === "png") {
-          return resizeToBytes(source, { target, format, quality });
-        }
-        const png = await resizeToBytes(source, { target, format: "png", quality: 1 });
-        return { ...png, bytes: composeJpeg(await graphics.loadSkia(), png.bytes, quality) };
-      });
+      if (isOpaqueFormat(sourceInfo.format) || format === "png") {
+        return resizeToBytes(source, sourceInfo, { target, format, quality });
+      }
+      const png = await resizeToBytes(source, sourceInfo, { target, format: "png", quality: 1 });
+      const skia = await graphics.loadSkia();
+      return runWithPixelBudget(getPixelCount(png), async () => ({
+        ...png,
+        bytes: composeJpeg(skia, png.bytes, quality),
+      }));
     },
   };
 }

@@ -102,6 +102,18 @@ test("a photo records the position", async ({ app, context }) => {
   await expect(app.getText("-33.44890, -70.66930")).toBeVisible();
 });
 
+test("the camera shows a thumbnail of the last photo", async ({ app }) => {
+  await launchIntoSession(app);
+  await takePhoto(app, "Roof A_001");
+
+  const thumbnail = app
+    .getButton(/^Last photo/)
+    .locator("img")
+    .first();
+
+  await expect.poll(() => thumbnail.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
+});
+
 test("the flash mode cycles and is remembered", async ({ app }) => {
   await launchIntoSession(app);
   await app.pressButtons("Flash off", "Flash auto");

@@ -50,7 +50,7 @@ function PhotoTile({
           <CheckMark isChecked={isSelected} className="absolute end-1.5 top-1.5 border-white" />
         )}
       </View>
-      <AppText variant="footnote" numberOfLines={1} ellipsizeMode="middle" className="px-0.5">
+      <AppText variant="footnote" numberOfLines={2} ellipsizeMode="middle" className="px-0.5">
         {photo.displayName}
       </AppText>
     </Touchable>

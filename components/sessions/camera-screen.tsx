@@ -100,7 +100,7 @@ function Viewfinder({ session }: { session: Session }): ReactNode {
         </View>
       </View>
 
-      <View className="flex-row items-center gap-3 px-4 py-5">
+      <View className="flex-row items-center gap-2 px-3 py-5">
         <View className="flex-1">
           {session.photoCount > 0 && <LastPhotoButton folderId={session.folderId} disabled={isCapturing} />}
         </View>
@@ -115,11 +115,11 @@ function Viewfinder({ session }: { session: Session }): ReactNode {
         <View className="flex-1 items-end">
           <Touchable
             disabled={isCapturing}
-            className="min-h-11 max-w-full justify-center rounded-2xl bg-session-soft px-3 py-1"
+            className="min-h-11 max-w-full justify-center rounded-2xl bg-session-soft px-2 py-1"
             onPress={endSession}
           >
             <AppText
-              variant="callout"
+              variant="footnote"
               tone="session"
               align="center"
               maxFontSizeMultiplier={1.2}

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
-import { Pill } from "@/components/ui/pill";
+import { Pill, PillScroller } from "@/components/ui/pill";
 import { TextField } from "@/components/ui/text-field";
 import { usePlatform } from "@/lib/app-context";
 import { expandPattern, PATTERN_TOKENS, type PatternValues, validatePattern } from "@/services/naming/name-pattern";
@@ -35,7 +35,7 @@ export function PatternField({ pattern, exampleValues, onChange }: PatternFieldP
           })}
         </AppText>
       )}
-      <View className="flex-row flex-wrap gap-x-2">
+      <PillScroller>
         {PATTERN_TOKENS.map((token) => (
           <Pill
             key={token}
@@ -44,7 +44,7 @@ export function PatternField({ pattern, exampleValues, onChange }: PatternFieldP
             onPress={() => onChange(`${pattern}${pattern.endsWith("}") ? "_" : ""}{${token}}`)}
           />
         ))}
-      </View>
+      </PillScroller>
     </View>
   );
 }

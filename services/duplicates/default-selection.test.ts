@@ -49,6 +49,7 @@ it.each([
 it.each([
   ["a private copy", { storage: "private" }],
   ["a watermarked copy", { sourcePhotoId: "other" }],
+  ["a plain wall", { phash: "0000000000000100" }],
   ["missing the capture time", { takenAt: null }],
 ])("does not select a photo whose keeper is %s", (_, fields) => {
   expect(isSelected(SMALLER_COPY, { keeper: { ...KEEPER, ...fields } })).toBe(false);

@@ -2,6 +2,7 @@ import type { Photo } from "@/models/photo";
 import type { Report, ReportRevision } from "@/models/report";
 import type { RecordMap } from "@/store/collection-store";
 import { getPixelCount, hasSameAspectRatio } from "@/utils/size";
+import { areDuplicateHashes, parseHash } from "./hash-index";
 
 export type MatchKind = "exact" | "smaller" | "similar";
 export type ProtectionReason = "inReport" | "captioned" | "stamped" | "derived" | "onlyLibraryCopy";
@@ -12,15 +13,17 @@ function isSameExposure(photo: Photo, keeper: Photo): boolean {
   return (keeper.takenAt ?? "").startsWith(localTime);
 }
 
+/** Every plain wall or sky has a hash near zero, so such a match does not show that two photos are one image. */
+function isFeatureless({ phash }: Photo): boolean {
+  return phash !== null && areDuplicateHashes(parseHash(phash), { high: 0, low: 0 });
+}
+
 export function getMatchKind(photo: Photo, keeper: Photo): MatchKind {
   if (photo.sha256 !== null && photo.sha256 === keeper.sha256) {
     return "exact";
   }
-  return isSameExposure(photo, keeper) &&
-    getPixelCount(photo) < getPixelCount(keeper) &&
-    hasSameAspectRatio(photo, keeper)
-    ? "smaller"
-    : "similar";
+  const isResized = getPixelCount(photo) < getPixelCount(keeper) && hasSameAspectRatio(photo, keeper);
+  return isResized && isSameExposure(photo, keeper) && !isFeatureless(keeper) ? "smaller" : "similar";
 }
 
 export function collectReportPhotoIds(reports: RecordMap<Report>, revisions: RecordMap<ReportRevision>): Set<string> {

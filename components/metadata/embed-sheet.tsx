@@ -10,6 +10,7 @@ import { useServices } from "@/lib/app-context";
 import { getErrorMessage } from "@/lib/error-messages";
 import { showToast } from "@/lib/toast";
 import { IMAGE_FORMATS, type Photo } from "@/models/photo";
+import { hasText } from "@/services/metadata/jpeg/text-metadata";
 import { getEmbeddedText } from "@/services/metadata/metadata-embedder";
 
 export function EmbedSheet({ photo, onClose }: { photo: Photo; onClose: () => void }): ReactNode {
@@ -17,6 +18,8 @@ export function EmbedSheet({ photo, onClose }: { photo: Photo; onClose: () => vo
   const { metadataEmbedder } = useServices();
   const [failure, setFailure] = useState<string | null>(null);
   const { caption, keywords } = getEmbeddedText(photo);
+  // Empty text still removes what a JPEG holds, but it is no reason to convert another format.
+  const hasChange = photo.format === "jpeg" || hasText({ caption, keywords });
 
   const embedMetadata = useAction(() =>
     metadataEmbedder.embedMetadata(photo.id, `${photo.displayName}_${t("metadata.originalSuffix")}`).then(
@@ -35,7 +38,7 @@ export function EmbedSheet({ photo, onClose }: { photo: Photo; onClose: () => vo
       footer={
         <Button
           label={failure ? t("common.retry") : t("metadata.saveVersion")}
-          disabled={photo.metadataEmbedded}
+          disabled={photo.metadataEmbedded || !hasChange}
           isBusy={embedMetadata.isRunning}
           onPress={embedMetadata.run}
         />

@@ -222,7 +222,11 @@ export function createCaptureService({
       await pendingSave;
     },
     async recoverCaptures() {
-      await runInCameraQueue(() => runInSaveQueue(recoverUnrecordedCaptures));
+      // An image without a pending record has no lease of its own.
+      await tempFileService.runWithLease((lease) => {
+        lease.retainModuleOutput("camera");
+        return runInCameraQueue(() => runInSaveQueue(recoverUnrecordedCaptures));
+      });
       await Promise.allSettled(
         listCaptures({ hasPhotoRecord: true }).map(({ id }) => capturePublisher.publishCapture(id, { isRetry: true })),
       );

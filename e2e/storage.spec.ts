@@ -1,5 +1,5 @@
 import { createCodedImage } from "@/test/report-photos";
-import { getUsageTotal, getRow, writeCacheFiles } from "./support/cache-steps";
+import { expectFileCount, getUsageTotal, getRow, writeCacheFiles } from "./support/cache-steps";
 import { expect, test } from "./support/fixtures";
 
 /** Trailing zeros give the file a round size, so that the rounded figures on the screen are exact. */
@@ -17,6 +17,8 @@ test("storage parts add up by folder, by file type and for the device", async ({
   await app.pressButtons("Back");
   await app.createFolder("Porch", [await createPaddedFile(3, "jpeg", 40_000)]);
   await app.pressButtons("Back");
+  await expectFileCount(app, "cache/image_manager_disk_cache/", 3);
+  await page.evaluate(() => shotDocket.device.fileSystem.purgeCache());
   await writeCacheFiles(app, { "Print/a.pdf": 80_000 });
   await page.evaluate(() => {
     shotDocket.device.fileSystem.getDiskSpace = async () => ({ totalBytes: 900_000, freeBytes: 300_000 });

@@ -1,3 +1,4 @@
+import pMap from "p-map";
 import type { SkippedItem } from "@/models/app-error";
 import type { JobOptions } from "@/utils/job";
 import { createTimeSlicer } from "@/utils/time-slicing";
@@ -7,20 +8,21 @@ export interface BatchResult {
   skippedItems: SkippedItem[];
 }
 
-/** Processes the items one at a time. A failure skips its item, and aborting keeps what is finished. */
+/** Processes `concurrency` items at a time. A failure skips its item, and aborting keeps what is finished. */
 export async function runBatch<Item>(
   items: readonly Item[],
   getName: (item: Item) => string,
-  { signal, onProgress }: JobOptions,
+  { signal, onProgress, concurrency = 1 }: JobOptions & { concurrency?: number },
   processItem: (item: Item) => Promise<void>,
 ): Promise<BatchResult> {
   const yieldIfSliceElapsed = createTimeSlicer();
   const result: BatchResult = { succeededCount: 0, skippedItems: [] };
-  for (const [index, item] of items.entries()) {
-    onProgress?.({ completedCount: index, totalCount: items.length });
+
+  async function runItem(item: Item): Promise<void> {
+    onProgress?.({ completedCount: result.succeededCount + result.skippedItems.length, totalCount: items.length });
     await yieldIfSliceElapsed();
     if (signal?.aborted) {
-      break;
+      return;
     }
     try {
       await processItem(item);
@@ -29,5 +31,7 @@ export async function runBatch<Item>(
       result.skippedItems.push({ name: getName(item), error });
     }
   }
+
+  await pMap(items, runItem, { concurrency });
   return result;
 }

@@ -9,6 +9,8 @@ import type { Photo } from "@/models/photo";
 import { PhotoImage, type PhotoImageProps } from "./photo-image";
 
 const COLUMN_COUNT = 3;
+/** How far beyond the viewport rows are rendered, in points. Each search keystroke renders them all. */
+const DRAW_DISTANCE = 200;
 
 interface TileProps {
   ImageComponent?: ComponentType<PhotoImageProps>;
@@ -50,7 +52,7 @@ function PhotoTile({
           <CheckMark isChecked={isSelected} className="absolute end-1.5 top-1.5 border-white" />
         )}
       </View>
-      <AppText variant="footnote" numberOfLines={2} ellipsizeMode="middle" className="px-0.5">
+      <AppText variant="footnote" numberOfLines={2} className="px-0.5">
         {photo.displayName}
       </AppText>
     </Touchable>
@@ -73,6 +75,7 @@ export function PhotoGrid({
     <FlashList
       ref={ref}
       data={chunk(photos, COLUMN_COUNT)}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: bottomInset }}

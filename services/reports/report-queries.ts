@@ -16,7 +16,7 @@ export interface ReportItem {
   shapes: MarkupShape[];
 }
 
-export function formatPhotoNumber(referenceNumber: string, index: number): string {
+function formatPhotoNumber(referenceNumber: string, index: number): string {
   return [normalizeName(referenceNumber), index].filter(Boolean).join("-");
 }
 

@@ -1,5 +1,5 @@
 import { sumBy, xor } from "lodash-es";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { UsageSummary } from "@/components/cleanup/usage-summary";
@@ -24,7 +24,8 @@ export function CacheTab({ onOpenDuplicates }: { onOpenDuplicates: () => void })
   const formatTotals = useFileTotalsFormatter();
   const { usageQuery, clearCache } = useCacheUsage();
   const [selectedKinds, setSelectedKinds] = useState<readonly CacheKind[]>(CACHE_KINDS);
-  const usage = usageQuery.data;
+  // A deferred value renders in time slices. In one piece, the first render is the longest stall of this tab.
+  const usage = useDeferredValue(usageQuery.data);
 
   if (!usage) {
     return (

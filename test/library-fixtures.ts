@@ -32,7 +32,7 @@ export function abortAfter(itemCount) {
   const controller = new AbortController();
   return {
     signal: controller.signal,
-    onProgress: ({ completedCount }) => completedCount === itemCount && controller.abort(),
+    onProgress: ({ completedCount }) => completedCount >= itemCount && controller.abort(),
   };
 }
 

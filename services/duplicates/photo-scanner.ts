@@ -11,6 +11,8 @@ import { computeDifferenceHash } from "./difference-hash";
 
 /** Android's resize samples few pixels, so the hash averages a larger image instead of resizing to 9 x 8. */
 const SAMPLE_BOUNDS = { width: 192, height: 192 };
+/** Decoding runs off the JavaScript thread. The image renderer bounds the memory that it takes. */
+const CONCURRENCY = 3;
 /** Each store update copies the map of all photos and renders its subscribers. */
 const PHOTOS_PER_UPDATE = 20;
 
@@ -59,7 +61,7 @@ export function createPhotoScanner({
       const result = await runBatch(
         photoStore.listRecords().filter((photo) => !isScanned(photo)),
         (photo) => photo.displayName,
-        options,
+        { ...options, concurrency: CONCURRENCY },
         async (photo) => {
           changesByPhotoId.set(photo.id, await scanPhoto(photo));
           if (changesByPhotoId.size >= PHOTOS_PER_UPDATE) {

@@ -118,11 +118,7 @@ export function readImageMetadata(bytes: Uint8Array, decodedSize?: Size): ImageM
   };
 }
 
-/** True for a complete JPEG whose pixels need no rotation or mirroring. */
-export function isUprightJpeg(bytes: Uint8Array): boolean {
-  return (
-    detectImageFormat(bytes) === "jpeg" &&
-    isCompleteImage(bytes, "jpeg") &&
-    (readTags(bytes).exif?.Orientation?.value ?? 1) === 1
-  );
+/** From 1, which is upright, to 8. */
+export function readExifOrientation(bytes: Uint8Array): number {
+  return Number(readTags(bytes).exif?.Orientation?.value ?? 1);
 }

@@ -21,29 +21,30 @@ export function runWithSkiaImage<Result>(skia: SkiaApi, bytes: Uint8Array, task:
   }
 }
 
-/** Draws the image on white, then `drawOverlay`, and encodes a JPEG. `quality` is from 0 to 1. */
-export function composeJpeg(
-  skia: SkiaApi,
-  bytes: Uint8Array,
-  quality: number,
-  drawOverlay?: (canvas: SkCanvas, size: Size) => void,
-): Uint8Array {
-  return runWithSkiaImage(skia, bytes, (image) => {
-    const surface = skia.Surface.Make(image.width(), image.height());
-    if (!surface) {
-      throw new Error(`Skia failed to allocate a surface of ${image.width()} x ${image.height()}`);
-    }
-    let snapshot: SkImage | undefined;
-    try {
-      const canvas = surface.getCanvas();
-      canvas.clear(skia.Color("white"));
-      canvas.drawImage(image, 0, 0);
-      drawOverlay?.(canvas, { width: image.width(), height: image.height() });
-      snapshot = surface.makeImageSnapshot();
-      return snapshot.encodeToBytes(SKIA_JPEG_FORMAT, Math.round(quality * 100));
-    } finally {
-      snapshot?.dispose();
-      surface.dispose();
-    }
-  });
+/** Runs `draw` on a white canvas and encodes a JPEG. `quality` is from 0 to 1. */
+export function drawJpeg(skia: SkiaApi, size: Size, quality: number, draw: (canvas: SkCanvas) => void): Uint8Array {
+  const surface = skia.Surface.Make(size.width, size.height);
+  if (!surface) {
+    throw new Error(`Skia failed to allocate a surface of ${size.width} x ${size.height}`);
+  }
+  let snapshot: SkImage | undefined;
+  try {
+    const canvas = surface.getCanvas();
+    canvas.clear(skia.Color("white"));
+    draw(canvas);
+    snapshot = surface.makeImageSnapshot();
+    return snapshot.encodeToBytes(SKIA_JPEG_FORMAT, Math.round(quality * 100));
+  } finally {
+    snapshot?.dispose();
+    surface.dispose();
+  }
+}
+
+/** Draws the image on white and encodes a JPEG. */
+export function composeJpeg(skia: SkiaApi, bytes: Uint8Array, quality: number): Uint8Array {
+  return runWithSkiaImage(skia, bytes, (image) =>
+    drawJpeg(skia, { width: image.width(), height: image.height() }, quality, (canvas) =>
+      canvas.drawImage(image, 0, 0),
+    ),
+  );
 }

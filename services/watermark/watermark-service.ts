@@ -4,10 +4,9 @@ import { WATERMARK_TEXT_LIMIT, type WatermarkPreset, watermarkPresetSchema } fro
 import { toDocumentRef } from "@/platform/file-system";
 import type { Platform } from "@/platform/platform";
 import type { CoreServices } from "@/services/core-services";
-import { isUprightJpeg, readImageMetadata } from "@/services/imaging/image-metadata";
+import { detectImageFormat } from "@/services/imaging/image-format";
+import { readImageMetadata } from "@/services/imaging/image-metadata";
 import { validatePixelCount } from "@/services/imaging/image-renderer";
-import { composeJpeg } from "@/services/imaging/skia-image";
-import { readRgbProfile, writeColorProfile } from "@/services/metadata/jpeg/color-profile";
 import { writeCaptureMetadata } from "@/services/metadata/jpeg/write-capture-metadata";
 import { createFileName } from "@/services/naming/file-names";
 import { normalizeName } from "@/services/naming/photo-names";
@@ -15,12 +14,14 @@ import { validateText } from "@/services/naming/text-limits";
 import { type BatchResult, runBatch } from "@/services/photos/run-batch";
 import type { Stores } from "@/store/stores";
 import type { JobOptions } from "@/utils/job";
+import { composeWatermark } from "./compose-watermark";
 import { createLogoWatermark, createTextWatermark, type DrawWatermark } from "./draw-watermark";
 
-export const WATERMARK_JPEG_QUALITY = 0.92;
+/** One photo is read or saved while Skia, which blocks, draws another. Only one is decoded in Skia at a time. */
+const CONCURRENCY = 2;
 
 export interface WatermarkService {
-  /** Draws on the upright JPEG `imageBytes` with the code that draws the copies. */
+  /** Draws on the JPEG `imageBytes` with the code that draws the copies. */
   renderPreview(imageBytes: Uint8Array, preset: WatermarkPreset): Promise<Uint8Array>;
   /** Adds a copy of each photo to its folder and remembers `preset`. */
   watermarkPhotos(
@@ -60,28 +61,17 @@ export function createWatermarkService({
       : createTextWatermark(await graphics.loadTextEngine(), preset);
   }
 
-  /** Skia cannot decode HEIC and may ignore the EXIF orientation, so only an upright JPEG skips the resizer. */
-  async function readUprightJpeg(photo: Photo): Promise<Uint8Array> {
+  /** Skia cannot decode HEIC, so the platform converts whatever is not a JPEG. */
+  async function readAsJpeg(photo: Photo): Promise<Uint8Array> {
     throwIfError(validatePixelCount(photo));
     const bytes = await photoFileService.readPhoto(photo);
-    return isUprightJpeg(bytes)
+    return detectImageFormat(bytes) === "jpeg"
       ? bytes
       : (await photoFileService.renderPhoto(photo, { bounds: null, quality: 0.97 })).bytes;
   }
 
-  /**
-   * On a phone Skia's CPU surface has no color space, so it would drop a Display P3 profile without converting the
-   * pixels. The profile therefore bypasses Skia.
-   */
-  async function drawOnJpeg(bytes: Uint8Array, drawWatermark: DrawWatermark): Promise<Uint8Array> {
-    const profile = readRgbProfile(bytes);
-    const untaggedBytes = profile.length > 0 ? writeColorProfile(bytes, []) : bytes;
-    const jpeg = composeJpeg(await graphics.loadSkia(), untaggedBytes, WATERMARK_JPEG_QUALITY, drawWatermark);
-    return writeColorProfile(jpeg, profile);
-  }
-
   async function createCopy(photo: Photo, drawWatermark: DrawWatermark, displayName: string): Promise<void> {
-    const jpeg = await drawOnJpeg(await readUprightJpeg(photo), drawWatermark);
+    const jpeg = composeWatermark(await graphics.loadSkia(), await readAsJpeg(photo), drawWatermark);
     // A watermarked copy is made for publication, so it carries no position.
     const bytes = writeCaptureMetadata(jpeg, { takenAt: photo.takenAt, lat: null, lon: null });
     const originalName = createFileName(displayName, "jpg");
@@ -101,14 +91,15 @@ export function createWatermarkService({
   }
 
   return {
-    renderPreview: async (imageBytes, preset) => drawOnJpeg(imageBytes, await loadWatermark(preset)),
+    renderPreview: async (imageBytes, preset) =>
+      composeWatermark(await graphics.loadSkia(), imageBytes, await loadWatermark(preset)),
     async watermarkPhotos(photoIds, preset, getCopyName, options = {}) {
       const drawWatermark = await loadWatermark(preset);
       watermarkPresetStore.updateState(preset);
       return runBatch(
         photoStore.getRecords(photoIds),
         (photo) => photo.displayName,
-        options,
+        { ...options, concurrency: CONCURRENCY },
         (photo) => createCopy(photo, drawWatermark, getCopyName(photo.displayName)),
       );
     },

@@ -1,0 +1,34 @@
+import type { SkiaApi } from "@/platform/graphics";
+import { readExifOrientation } from "@/services/imaging/image-metadata";
+import { drawJpeg, runWithSkiaImage } from "@/services/imaging/skia-image";
+import { readRgbProfile, removeRenderingHints, writeColorProfile } from "@/services/metadata/jpeg/color-profile";
+import type { DrawWatermark } from "./draw-watermark";
+
+export const WATERMARK_JPEG_QUALITY = 0.92;
+
+/** By EXIF orientation: the stored image is mirrored if it is listed, then rotated clockwise. */
+const MIRRORED_ORIENTATIONS = [2, 4, 5, 7];
+const ROTATION_DEGREES: Record<number, number> = { 3: 180, 4: 180, 5: 270, 6: 90, 7: 90, 8: 270 };
+
+/**
+ * Returns an upright, marked copy of a JPEG. Skia gets only the stored pixels, so every build gives the same result. On
+ * a phone its CPU surface has no color space, and it would drop a Display P3 profile without converting the pixels.
+ */
+export function composeWatermark(skia: SkiaApi, bytes: Uint8Array, drawWatermark: DrawWatermark): Uint8Array {
+  const orientation = readExifOrientation(bytes);
+  const degrees = ROTATION_DEGREES[orientation] ?? 0;
+  const jpeg = runWithSkiaImage(skia, removeRenderingHints(bytes), (image) => {
+    const [width, height] = [image.width(), image.height()];
+    const size = degrees % 180 === 0 ? { width, height } : { width: height, height: width };
+    return drawJpeg(skia, size, WATERMARK_JPEG_QUALITY, (canvas) => {
+      canvas.save();
+      canvas.translate(size.width / 2, size.height / 2);
+      canvas.rotate(degrees, 0, 0);
+      canvas.scale(MIRRORED_ORIENTATIONS.includes(orientation) ? -1 : 1, 1);
+      canvas.drawImage(image, -width / 2, -height / 2);
+      canvas.restore();
+      drawWatermark(canvas, size);
+    });
+  });
+  return writeColorProfile(jpeg, readRgbProfile(bytes));
+}

@@ -25,7 +25,7 @@ export async function launchInFolder(app, launchOptions = {}) {
   return new URL(app.page.url()).pathname;
 }
 
-export async function returnToForeground(app) {
+async function returnToForeground(app) {
   await app.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
 }
 

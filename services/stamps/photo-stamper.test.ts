@@ -1,10 +1,13 @@
 import { expect, test, vi } from "vitest";
 import { createJpeg, createJpegFiles } from "@/test/images";
 import { nodeCryptography } from "@/test/node-platform";
+import { createReportFixture, setUpChromiumPrinter } from "@/test/report-fixtures";
 import { createAppWithPhotos } from "@/test/test-app";
 import { getIds } from "@/utils/get-ids";
 
 const OFFLINE = { controls: { isOnline: false } };
+
+const printHtml = setUpChromiumPrinter();
 
 test("submits the hash of the original bytes, the capture time and the location", async () => {
   const { app, folder } = await createAppWithPhotos(0);
@@ -55,4 +58,15 @@ test("queues nothing without a StampService", async () => {
     code: "stamps.errors.notConfigured",
   });
   expect(app.stampStore.listRecords()).toEqual([]);
+});
+
+test("a report's photo log prints the transaction of a confirmed stamp", async () => {
+  const { app, photos, setOptions, generatePdf } = await createReportFixture({ photoCount: 1, printHtml });
+  setOptions({ hasPhotoLog: true });
+  await app.photoStamper.stampPhotos(getIds(photos));
+  const proof = await vi.waitUntil(() => app.stampStore.listRecords()[0].proof, { timeout: 30_000 });
+
+  const { pages } = await generatePdf();
+
+  expect(pages.at(-1).text).toContain(proof.txHash);
 });

@@ -1,26 +1,19 @@
 import { noop } from "lodash-es";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
-import { launchChromiumPrinter } from "@/dev/print-service/chromium-printer";
-import { createReportLocale } from "@/lib/report-locale";
+import { describe, expect, test } from "vitest";
 import { DEFAULT_WATERMARK_PRESET } from "@/models/watermark";
+import { ENGLISH_LOCALE, setUpChromiumPrinter } from "@/test/report-fixtures";
 import { advanceDays, refundSubscription } from "@/test/store-account";
 import { createAppWithPhotos } from "@/test/test-app";
-import { createTranslator } from "@/test/translations";
 import { getIds } from "@/utils/get-ids";
 import { FEATURES, hasFeature } from "./feature-tiers";
 
 const PIN = "2468";
 const LOCKED_ERROR = { code: "tiers.errors.locked" };
-const locale = createReportLocale("en", createTranslator());
 
-let printer;
-beforeAll(async () => {
-  printer = await launchChromiumPrinter();
-});
-afterAll(() => printer.close());
+const printHtml = setUpChromiumPrinter();
 
 async function createFixture(tier, photoCount = 1) {
-  const fixture = await createAppWithPhotos(photoCount, { tier, host: { printHtml: printer.printHtml } });
+  const fixture = await createAppWithPhotos(photoCount, { tier, host: { printHtml } });
   await fixture.app.vaultLock.createPin(PIN);
   return fixture;
 }
@@ -59,7 +52,7 @@ const STATES = {
 
 const OPERATIONS = {
   reports: async ({ app, folder }) =>
-    app.reportGenerator.generateReport(app.reportDraftService.createDraft(folder.id).id, locale),
+    app.reportGenerator.generateReport(app.reportDraftService.createDraft(folder.id).id, ENGLISH_LOCALE),
   vault: ({ app, photos }) => app.vaultMoveIn.movePhotosIn(getIds(photos)),
   tags: async ({ app, photos: [photo] }) => app.photoService.updateDetails(photo.id, { ...photo, tags: ["roof"] }),
   batchRename: async ({ app, folder, photos }) =>
@@ -185,7 +178,7 @@ describe("after the tier has ended", () => {
       lockedError,
     );
     expect(() => app.reportDraftService.duplicateReport(reportId)).toThrow(lockedError);
-    await expect(app.reportGenerator.generateReport(reportId, locale)).rejects.toThrow(lockedError);
+    await expect(app.reportGenerator.generateReport(reportId, ENGLISH_LOCALE)).rejects.toThrow(lockedError);
     expect(app.reportStore.listRecords()).toMatchObject([{ title: "Roof A" }]);
   });
 

@@ -8,6 +8,7 @@ import { AppContext, type AppDependencies } from "@/lib/app-context";
 import { launchApp } from "@/lib/launch-app";
 import type { Platform } from "@/platform/platform";
 import type { PlatformViews } from "@/platform/platform-views";
+import { routeContext } from "@/routes";
 import { runInBackground } from "@/utils/run-in-background";
 
 export interface AppEnvironment {
@@ -18,8 +19,6 @@ export interface AppEnvironment {
 }
 
 type LaunchState = { dependencies: AppDependencies; overlay: ReactNode } | { error: unknown } | null;
-
-const routeContext = require.context("./app", true, /\.tsx$/);
 
 function Root({ loadEnvironment }: { loadEnvironment: () => Promise<AppEnvironment> }): ReactNode {
   const [state, setState] = useState<LaunchState>(null);

@@ -1,0 +1,3 @@
+import { getMockContext } from "expo-router/testing-library";
+
+export const routeContext = getMockContext("./app");

@@ -37,19 +37,15 @@ export function createCodedFiles(count, sizes = [{}]) {
   );
 }
 
-/** Files of pure noise, which compresses worse than any real photo. */
-export async function createNoiseFiles(count, { width, height }) {
+/** Distinct files of pure noise, which compresses worse than any real photo. */
+export function createNoiseFiles(count, { width, height }) {
   const random = createRandom(1);
-  const pixels = new Uint8Array(width * height * 3).map(() => random() * 256);
-  const jpeg = await sharp(pixels, { raw: { width, height, channels: 3 } })
-    .jpeg()
-    .toBuffer();
-  return range(count).map((index) => ({
-    name: `noise-${index + 1}.jpg`,
-    bytes: writeCaptureMetadata(jpeg, {
-      takenAt: new Date(Date.UTC(2026, 4, 12, 9, index)).toISOString(),
-      lat: null,
-      lon: null,
+  const byteCount = width * height * 3;
+  const noise = new Uint8Array(byteCount + count).map(() => random() * 256);
+  return Promise.all(
+    range(count).map(async (index) => {
+      const image = sharp(noise.slice(index, index + byteCount), { raw: { width, height, channels: 3 } });
+      return { name: `noise-${index + 1}.jpg`, bytes: await image.jpeg().toBuffer() };
     }),
-  }));
+  );
 }

@@ -23,6 +23,8 @@ import { ReportForm } from "./report-form";
 import { useBuilderFocus } from "./use-builder-focus";
 
 const MAX_ROW_HEIGHT = 320;
+/** Next can focus only a mounted row, so the list mounts several rows ahead of its scroll position. */
+const DRAW_DISTANCE = 700;
 
 export function BuilderScreen({ report }: DraftScreenProps): ReactNode {
   const { t } = useTranslation();
@@ -100,6 +102,7 @@ export function BuilderScreen({ report }: DraftScreenProps): ReactNode {
         <FlashList
           ref={listRef}
           data={items}
+          drawDistance={DRAW_DISTANCE}
           keyExtractor={(item) => item.photo.id}
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -1,13 +1,14 @@
 import type { KnipConfig } from "knip";
 
 export default {
-  entry: [
-    "app/**/*.tsx",
-    "dev/{app.config.ts,main.tsx,metro.config.js}",
-    // Started by path, in a child process.
-    "bench/cases/*.ts",
-    "dev/scripts/serve-web-build.ts",
-    "server/test/crashing-worker.ts",
-  ],
+  workspaces: {
+    ".": {
+      // Routes, and the files that are loaded by path or through a test alias.
+      entry: ["app/**/*.tsx", "bench/cases/*.ts", "server/test/crashing-worker.ts"],
+      // The print service serves the first two as files, and expo pins the third.
+      ignoreDependencies: [/^@fontsource\//, "canvaskit-wasm", "babel-preset-expo"],
+    },
+    dev: { entry: ["**/*.test.ts"] },
+  },
   ignoreExportsUsedInFile: { interface: true, type: true },
 } satisfies KnipConfig;

@@ -1,6 +1,6 @@
 import sharp from "sharp";
 
-export function createMemoryStorage() {
+function createMemoryStorage() {
   const tables = new Map();
   return {
     openTable(name) {

@@ -15,7 +15,7 @@ const loadSkia = once(async () => {
   return requireModule("@shopify/react-native-skia/lib/commonjs/skia/web").JsiSkApi(canvasKit);
 });
 
-export const nodeGraphics = {
+const nodeGraphics = {
   loadSkia,
   loadTextEngine: once(async () =>
     createCanvasKitTextEngine(await loadSkia(), (fontPath) => readFile(`node_modules/@fontsource/${fontPath}`)),

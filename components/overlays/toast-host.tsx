@@ -1,7 +1,6 @@
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { AppText } from "@/components/ui/app-text";
@@ -13,11 +12,7 @@ const UNDO_DURATION_MS = 6000;
 /** Clears the tab bar and the main action above it. */
 const BOTTOM_OFFSET = 150;
 
-const styles = StyleSheet.create({
-  container: { position: "absolute", start: 16, end: 16, alignItems: "center" },
-  interactive: { pointerEvents: "box-none" },
-  inert: { pointerEvents: "none" },
-});
+const styles = StyleSheet.create({ interactive: { pointerEvents: "box-none" }, inert: { pointerEvents: "none" } });
 
 export function ToastHost(): ReactNode {
   const { t } = useTranslation();
@@ -35,12 +30,9 @@ export function ToastHost(): ReactNode {
     return null;
   }
   return (
-    <KeyboardStickyView
-      style={[
-        styles.container,
-        toast.onUndo ? styles.interactive : styles.inert,
-        { bottom: insets.bottom + BOTTOM_OFFSET },
-      ]}
+    <View
+      className="absolute inset-x-4 items-center"
+      style={[toast.onUndo ? styles.interactive : styles.inert, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
       <View role="status" className="max-w-full flex-row items-center rounded-2xl bg-foreground shadow-lg">
         <AppText variant="callout" tone="background" className="shrink px-4 py-3">
@@ -60,6 +52,6 @@ export function ToastHost(): ReactNode {
           </Touchable>
         )}
       </View>
-    </KeyboardStickyView>
+    </View>
   );
 }

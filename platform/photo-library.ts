@@ -19,6 +19,8 @@ export interface AssetSummary extends Size {
 export interface PhotoLibrary {
   /** True on iOS, where Recently Deleted keeps an asset for 30 days. Android deletes permanently. */
   retainsDeletedAssets: boolean;
+  /** False before Android 11, where deleteAssets does not ask. */
+  hasDeletePrompt: boolean;
   getAssetStatus(assetId: string): Promise<AssetStatus>;
   /** Saves a copy of `file` under the file's name and returns the asset id. */
   createAsset(file: FileRef): Promise<string>;

@@ -104,6 +104,7 @@ export async function createFakePhotoLibrary(
     },
 
     retainsDeletedAssets: true,
+    hasDeletePrompt: true,
     async getAssetStatus(assetId) {
       const asset = findVisibleAsset(assetId);
       if (!asset) {

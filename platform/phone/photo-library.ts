@@ -6,6 +6,7 @@ import { toFileUri } from "./file-uris";
 
 /** The iOS-only Asset methods throw synchronously on Android. */
 const IS_IOS = Platform.OS === "ios";
+const ANDROID_11_API_LEVEL = 30;
 
 /** The URI is temporary on iOS and must not be stored. */
 async function getAssetFile(assetId: string): Promise<File> {
@@ -27,6 +28,7 @@ async function isCloudOnly(asset: Asset): Promise<boolean> {
 
 export const photoLibrary: PhotoLibrary = {
   retainsDeletedAssets: IS_IOS,
+  hasDeletePrompt: IS_IOS || Number(Platform.Version) >= ANDROID_11_API_LEVEL,
   async getAssetStatus(assetId) {
     try {
       const asset = new Asset(assetId);

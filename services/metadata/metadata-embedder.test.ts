@@ -98,6 +98,10 @@ describe("the old version", () => {
 
   it.each([
     ["the prompt is refused", ({ app }) => app.controls.setState({ deletePromptMode: "refuse" })],
+    [
+      "the system has no delete prompt",
+      ({ app }) => Object.assign(app.platform.photoLibrary, { hasDeletePrompt: false }),
+    ],
     ["it is stamped", ({ app, photo }) => app.photoStamper.stampPhotos([photo.id])],
     [
       "it is a Live Photo",

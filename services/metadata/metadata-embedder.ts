@@ -87,6 +87,7 @@ export function createMetadataEmbedder({
    */
   async function deleteIfRedundant(oldVersion: Photo, photoId: string): Promise<void> {
     const isRedundant =
+      photoLibrary.hasDeletePrompt &&
       oldVersion.storage === "library" &&
       oldVersion.format === "jpeg" &&
       stampStore.getRecord(oldVersion.stampId ?? "")?.sha256 !== oldVersion.sha256 &&

@@ -1,3 +1,4 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { xor } from "lodash-es";
 import { useState } from "react";
 import { useStore } from "zustand";
@@ -20,23 +21,42 @@ export interface EditableSelection extends GroupSelection, PhotoGroup {
 
 export interface GroupSelections {
   kind: GroupKind;
+  groupsQuery: UseQueryResult;
   selections: EditableSelection[];
   reportPhotoIds: ReadonlySet<string>;
   unscannedCount: number;
   setKeeper: (selection: EditableSelection, keeper: Photo) => void;
   togglePhoto: (selection: EditableSelection, photo: Photo) => void;
   /** Grouping is too slow to follow each change of the store, so a scan or a deletion calls this once. */
-  regroupPhotos: () => void;
+  regroupPhotos: () => Promise<void>;
 }
 
 const GROUP_FINDERS = {
   duplicates: memoizeByReference((photos: RecordMap<Photo>) => findDuplicateGroups([...photos.values()])),
-  bursts: memoizeByReference((photos: RecordMap<Photo>) => findBurstGroups([...photos.values()])),
+  bursts: memoizeByReference(async (photos: RecordMap<Photo>) => findBurstGroups([...photos.values()])),
 };
+
+async function findGroups(
+  kind: GroupKind,
+  photos: RecordMap<Photo>,
+): Promise<{ groups: PhotoGroup[]; unscannedCount: number }> {
+  return {
+    groups: await GROUP_FINDERS[kind](photos),
+    unscannedCount: [...photos.values()].filter((photo) => !isScanned(photo)).length,
+  };
+}
 
 export function useGroupSelections(kind: GroupKind): GroupSelections {
   const { photoStore, reportStore, revisionStore } = useStores();
-  const [photos, setPhotos] = useState(photoStore.getState);
+  const groupsQuery = useQuery({
+    queryKey: ["photo-groups", kind],
+    queryFn: () => findGroups(kind, photoStore.getState()),
+    gcTime: 0,
+    refetchOnWindowFocus: false,
+    // Selections compare photos by reference.
+    structuralSharing: false,
+  });
+  const { groups = [], unscannedCount = 0 } = groupsQuery.data ?? {};
   const [editsByGroupId, setEditsByGroupId] = useState<Record<string, GroupSelection>>({});
   const reportPhotoIds = collectReportPhotoIds(useStore(reportStore), useStore(revisionStore));
 
@@ -51,18 +71,19 @@ export function useGroupSelections(kind: GroupKind): GroupSelections {
   return {
     kind,
     reportPhotoIds,
-    selections: GROUP_FINDERS[kind](photos).map((group) => ({
+    selections: groups.map((group) => ({
       ...group,
       groupId: group.keeper.id,
       ...(editsByGroupId[group.keeper.id] ?? selectDefaults(group, group.keeper, false)),
     })),
-    unscannedCount: [...photos.values()].filter((photo) => !isScanned(photo)).length,
+    unscannedCount,
+    groupsQuery,
     // Choosing the best frame of a burst selects the other frames.
     setKeeper: (selection, keeper) => editSelection(selection, selectDefaults(selection, keeper, kind === "bursts")),
     togglePhoto: (selection, photo) =>
       editSelection(selection, { keeper: selection.keeper, selectedPhotos: xor(selection.selectedPhotos, [photo]) }),
-    regroupPhotos() {
-      setPhotos(photoStore.getState());
+    async regroupPhotos() {
+      await groupsQuery.refetch();
       setEditsByGroupId({});
     },
   };

@@ -56,6 +56,8 @@ export function FoldersScreen(): ReactNode {
     >
       <AdBanner />
       <FlashList
+        // An empty list that gets its first item while hidden never draws it.
+        key={folders.length === 0 ? "empty" : "filled"}
         data={folders}
         keyExtractor={(folder) => folder.id}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 }}

@@ -1,5 +1,6 @@
 import { minBy } from "lodash-es";
 import type { Photo } from "@/models/photo";
+import { createTimeSlicer } from "@/utils/time-slicing";
 import { areDuplicateHashes, createHashIndex, parseHash, type PerceptualHash } from "./hash-index";
 import { createPhotoGroups, type PhotoGroup, sortByKeeperPriority } from "./photo-group";
 
@@ -35,10 +36,12 @@ function groupExactCopies(photos: readonly Photo[]): ExactCopies[] {
  * duplicate, or else start a group. Only keepers are indexed, so a chain of small differences joins nothing, and
  * thousands of equal hashes make one index entry.
  */
-export function findDuplicateGroups(photos: readonly Photo[]): PhotoGroup[] {
+export async function findDuplicateGroups(photos: readonly Photo[]): Promise<PhotoGroup[]> {
+  const yieldIfSliceElapsed = createTimeSlicer();
   const keeperIndex = createHashIndex<KeeperEntry>();
   const photoLists: Photo[][] = [];
   for (const copies of groupExactCopies(sortByKeeperPriority(photos))) {
+    await yieldIfSliceElapsed();
     const hash = copies.hashes[0];
     const matches = (hash ? keeperIndex.findMatches(hash) : []).filter((match) =>
       copies.hashes.every((copyHash) => areDuplicateHashes(copyHash, match.hash)),

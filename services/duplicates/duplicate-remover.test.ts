@@ -8,7 +8,7 @@ import { findDuplicateGroups } from "./duplicate-groups";
 async function createSelections() {
   const { app } = await createAppWithFiles(await Promise.all([1, 1, 2, 2].map((seed) => createJpeg({ seed }))));
   await app.photoScanner.scanPhotos();
-  const groups = findDuplicateGroups(app.photoStore.listRecords());
+  const groups = await findDuplicateGroups(app.photoStore.listRecords());
   return { app, selections: groups.map(({ keeper, photos }) => ({ keeper, selectedPhotos: photos.slice(1) })) };
 }
 
@@ -55,7 +55,7 @@ it.each([
   const photo = getPhoto(selections[1]);
   await changePhoto(app, photo);
   await expect(app.duplicateRemover.deleteSelections(selections)).rejects.toMatchObject({
-    code: "cleanup.errors.keeperChanged",
+    code: "cleanup.errors.photoChanged",
     values: { name: photo.displayName },
   });
   expect(app.host.deletePromptSizes).toEqual([]);
@@ -65,7 +65,7 @@ it("takes every changed photo out of its group in one attempt", async () => {
   const { app, selections } = await createSelections();
   await Promise.all(selections.map(({ keeper }) => editPhoto(app, keeper)));
   await Promise.allSettled([app.duplicateRemover.deleteSelections(selections)]);
-  expect(findDuplicateGroups(app.photoStore.listRecords())).toEqual([]);
+  expect(await findDuplicateGroups(app.photoStore.listRecords())).toEqual([]);
 });
 
 it("drops the record of a selected copy that is already gone", async () => {

@@ -38,7 +38,7 @@ export function createDuplicateRemover({
     );
     if (!isUnchanged) {
       photoStore.updateRecord(photo.id, { sha256: null, phash: null });
-      throw new AppError("cleanup.errors.keeperChanged", `Photo ${photo.id} is unreadable or has another hash`, {
+      throw new AppError("cleanup.errors.photoChanged", `Photo ${photo.id} is unreadable or has another hash`, {
         values: { name: photo.displayName },
       });
     }

@@ -22,8 +22,10 @@ export function BiggerSavings({
   const { formatBytes } = useFormatters();
   const { reportArchiveService } = useServices();
   const oldRevisions = listSupersededRevisions(useStore(useStores().revisionStore));
-  const { selections, unscannedCount } = useGroupSelections("duplicates");
+  const { groupsQuery, selections, unscannedCount } = useGroupSelections("duplicates");
   const duplicateBytes = sumBy(selections, ({ photos, keeper }) => sumBy(photos, "bytes") - keeper.bytes);
+  const duplicateSavings =
+    duplicateBytes === 0 && unscannedCount > 0 ? t("cache.notScanned") : formatBytes(duplicateBytes);
 
   const deleteOldRevisions = useAction(async () => {
     const isConfirmed = await confirmAction({
@@ -57,7 +59,7 @@ export function BiggerSavings({
         hasChevron
         icon="copy-outline"
         title={t("cache.duplicatePhotos")}
-        value={duplicateBytes === 0 && unscannedCount > 0 ? t("cache.notScanned") : formatBytes(duplicateBytes)}
+        value={groupsQuery.isSuccess ? duplicateSavings : undefined}
         onPress={onOpenDuplicates}
       />
     </Section>

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { QueryFallback } from "@/components/ui/query-fallback";
 import { SectionLabel } from "@/components/ui/section";
 import { TabFooter } from "@/components/ui/tab-screen";
 import { useAction } from "@/hooks/use-action";
@@ -37,7 +38,7 @@ export function PhotoGroupsTab({ kind }: { kind: GroupKind }): ReactNode {
   const scanPhotos = useAction(async () => {
     const result = await runJob(t("cleanup.scanning"), photoScanner.scanPhotos);
     setSkippedCount(result.skippedItems.length);
-    regroupPhotos();
+    await regroupPhotos();
     await showBatchResult(result, t("cleanup.scanned", { count: result.succeededCount }));
   });
 
@@ -52,10 +53,10 @@ export function PhotoGroupsTab({ kind }: { kind: GroupKind }): ReactNode {
       const deletion = runJob(t("cleanup.scanning"), (options) =>
         duplicateRemover.deleteSelections(selections, options),
       );
-      await deletion.then(regroupPhotos, (error: unknown) => {
+      await deletion.then(regroupPhotos, async (error: unknown) => {
         // Cancelling or refusing the prompt changes nothing, so the user's ticks stay.
         if (!(error instanceof AbortError) && !hasErrorCode(error, "photos.errors.nothingDeleted")) {
-          regroupPhotos();
+          await regroupPhotos();
         }
         throw error;
       });
@@ -77,11 +78,15 @@ export function PhotoGroupsTab({ kind }: { kind: GroupKind }): ReactNode {
           ) : null
         }
         ListEmptyComponent={
-          <EmptyState
-            icon={needsScan ? "copy-outline" : "checkmark-circle-outline"}
-            title={needsScan ? t(`cleanup.find.${kind}`) : t(`cleanup.noneFound.${kind}`)}
-            message={scopeText}
-          />
+          groups.groupsQuery.isSuccess ? (
+            <EmptyState
+              icon={needsScan ? "copy-outline" : "checkmark-circle-outline"}
+              title={needsScan ? t(`cleanup.find.${kind}`) : t(`cleanup.noneFound.${kind}`)}
+              message={scopeText}
+            />
+          ) : (
+            <QueryFallback query={groups.groupsQuery} />
+          )
         }
         renderItem={({ item: { photo, selection, groupIndex } }) => (
           <>

@@ -53,6 +53,22 @@ test.describe(() => {
     );
   });
 
+  test("language: dragging reorders a report's photos in Arabic", async ({ app, page }) => {
+    await captureSession(app, t, "سقف");
+    await app.pressButtons(t("reports.report"), t("builder.reorder"));
+    const row = app.getButton("1. سقف_001");
+    await row.hover();
+    const { x, y, width, height } = await row.boundingBox();
+
+    await page.mouse.down();
+    await expect.poll(async () => (await row.boundingBox()).height).toBeGreaterThan(height * 1.05);
+    await page.mouse.move(x + width / 2, y + 1.8 * height, { steps: 20 });
+    await expect.poll(async () => (await app.getButton("2. سقف_002").boundingBox()).y).toBeLessThan(y + height / 2);
+    await page.mouse.up();
+
+    await expect(app.getButton("2. سقف_001")).toBeVisible();
+  });
+
   test("language: Arabic keeps the keypad's order", async ({ app }) => {
     await app.installApp({ tier: "personal" });
 

@@ -8,7 +8,7 @@ const HASHES = { base: "0000000000000000", distance10: "00000000000003ff", dista
 function createPhoto(id, elapsedMs, fields = {}) {
   const takenAt = elapsedMs === null ? null : new Date(Date.parse(START_TIME) + elapsedMs).toISOString();
   return createPhotoRecord(
-    { id, displayName: id, takenAt, phash: HASHES.base, width: 400, height: 300, ...fields },
+    { id, displayName: id, originalName: id, takenAt, phash: HASHES.base, width: 400, height: 300, ...fields },
     START_TIME,
   );
 }

@@ -88,7 +88,7 @@ describe("for any photos", () => {
 
   it("puts a photo in at most one group", async () => {
     await assertProperty(async (photos) => {
-      const ids = findGroupIds(...photos).flat();
+      const ids = (await findGroupIds(...photos)).flat();
       expect(ids).toEqual(uniq(ids));
     });
   });

@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Sortable from "react-native-sortables";
+import { LayoutDirection } from "uniwind";
 import { type StoreApi, useStore } from "zustand";
 import { PhotoImage } from "@/components/photos/photo-image";
+import { AppText } from "@/components/ui/app-text";
 import { Badge } from "@/components/ui/badge";
 import type { Photo } from "@/models/photo";
 
@@ -17,11 +19,22 @@ interface ReorderTileProps {
   photo: Photo;
   index: number;
   hasHeading: boolean;
+  thumbnailSize: number;
+  /** A row of the right-to-left list, which also shows the name. */
+  isListRow: boolean;
   windowStore: StoreApi<TileWindow>;
   onPress: (photo: Photo) => void;
 }
 
-export function ReorderTile({ photo, index, hasHeading, windowStore, onPress }: ReorderTileProps): ReactNode {
+export function ReorderTile({
+  photo,
+  index,
+  hasHeading,
+  thumbnailSize,
+  isListRow,
+  windowStore,
+  onPress,
+}: ReorderTileProps): ReactNode {
   const hasContent = useStore(
     windowStore,
     ({ startIndex, endIndex, draggedPhotoId }) =>
@@ -34,13 +47,23 @@ export function ReorderTile({ photo, index, hasHeading, windowStore, onPress }: 
       aria-label={`${index + 1}. ${photo.displayName}`}
       accessibilityActions={[{ name: "activate" }]}
       onAccessibilityAction={() => onPress(photo)}
-      className="aspect-square w-full overflow-hidden rounded-xl bg-fill"
+      className="w-full overflow-hidden rounded-xl bg-fill"
+      style={{ height: thumbnailSize }}
     >
       {hasContent && (
-        <Sortable.Touchable style={{ flex: 1 }} onTap={() => onPress(photo)}>
-          <PhotoImage photo={photo} />
-          <View className="absolute start-1 top-1">
-            <Badge icon={hasHeading ? "bookmark" : undefined} label={String(index + 1)} />
+        <Sortable.Touchable style={{ flex: 1, flexDirection: "row" }} onTap={() => onPress(photo)}>
+          {isListRow && (
+            <LayoutDirection rtl>
+              <AppText numberOfLines={2} className="flex-1 self-center px-3">
+                {photo.displayName}
+              </AppText>
+            </LayoutDirection>
+          )}
+          <View style={{ width: thumbnailSize }}>
+            <PhotoImage photo={photo} />
+            <View className="absolute start-1 top-1">
+              <Badge icon={hasHeading ? "bookmark" : undefined} label={String(index + 1)} />
+            </View>
           </View>
         </Sortable.Touchable>
       )}

@@ -122,7 +122,8 @@ export async function createFakeFileSystem(storage: DeviceStorage, controls: Con
       if (splitPath(file.path).name === controls.getState().undeletableFileName) {
         throw new Error(`EPERM: ${toKey(file)}`);
       }
-      await replaceFile(toKey(file), undefined);
+      // Like unlink, it returns before the change is durable.
+      void replaceFile(toKey(file), undefined);
     },
     async deleteEmptyDirectory(directory) {
       if (tree.isEmptyDirectory(toKey(directory))) {

@@ -2,6 +2,7 @@ import pLimit from "p-limit";
 import { type FileSystem, toCacheRef } from "@/platform/file-system";
 import type { ImageSource } from "@/platform/photo-library";
 import type { ThumbnailCache } from "@/platform/thumbnail-cache";
+import { createTimeSlicer } from "@/utils/time-slicing";
 import type { DeviceHost } from "./device-host";
 
 const DIRECTORY_PATH = "image_manager_disk_cache";
@@ -43,9 +44,12 @@ export function createFakeThumbnailCache(
       return memoryCache.get(key) ?? runWithLimit(loadThumbnail, source, key);
     },
     async clearThumbnails() {
+      // The real image library deletes on a thread of its own.
+      const yieldIfSliceElapsed = createTimeSlicer();
       memoryCache.clear();
       for (const { name } of await fileSystem.listDirectory(toCacheRef(DIRECTORY_PATH))) {
         await Promise.allSettled([fileSystem.deleteFile(toCacheRef(`${DIRECTORY_PATH}/${name}`))]);
+        await yieldIfSliceElapsed();
       }
     },
   };

@@ -20,6 +20,8 @@ export interface AppEnvironment {
 
 type LaunchState = { dependencies: AppDependencies; overlay: ReactNode } | { error: unknown } | null;
 
+const FIRST_ROUTES = ["./_layout.tsx", "./(tabs)/_layout.tsx", "./(tabs)/index.tsx"];
+
 function Root({ loadEnvironment }: { loadEnvironment: () => Promise<AppEnvironment> }): ReactNode {
   const [state, setState] = useState<LaunchState>(null);
 
@@ -29,9 +31,12 @@ function Root({ loadEnvironment }: { loadEnvironment: () => Promise<AppEnvironme
       return;
     }
     loadEnvironment()
-      .then(async ({ platform, views, overlay }) =>
-        setState({ dependencies: await launchApp(platform, views), overlay }),
-      )
+      .then(async ({ platform, views, overlay }) => {
+        const pendingDependencies = launchApp(platform, views);
+        // The first screen's modules are evaluated while the stored data is being read.
+        FIRST_ROUTES.forEach((route) => routeContext(route));
+        setState({ dependencies: await pendingDependencies, overlay });
+      })
       .catch((error: unknown) => setState({ error }));
   }, [loadEnvironment, state]);
 

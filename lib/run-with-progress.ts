@@ -1,6 +1,7 @@
 import { throttle } from "lodash-es";
 import { createStore } from "zustand/vanilla";
 import type { JobOptions, JobProgress } from "@/utils/job";
+import { sleep } from "@/utils/time-slicing";
 import { addOverlay } from "./overlays";
 
 const PROGRESS_INTERVAL_MS = 200;
@@ -17,6 +18,8 @@ export async function runWithProgress<Result>(title: string, job: Job<Result>): 
     request: { title, progressStore, onCancel: () => abortController.abort() },
   });
   try {
+    // Lets the dialog appear before the job's first blocking call.
+    await sleep(0);
     return await job({ signal: abortController.signal, onProgress });
   } finally {
     removeOverlay();

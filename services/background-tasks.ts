@@ -1,7 +1,12 @@
 import type { AppLifecycle } from "@/platform/app-lifecycle";
+import type { Stores } from "@/store/stores";
 import { runInBackground } from "@/utils/run-in-background";
 import { scheduleAutomaticCleaning } from "./cache/automatic-cleaning";
+import { prepareSearchIndex } from "./search/photo-search";
 import type { Services } from "./services";
+
+/** Lets the first screen draw before the search index is prepared. */
+const INDEX_DELAY_MS = 250;
 
 /** Finishes or rolls back whatever a killed process left half done. */
 export async function recoverInterruptedWork(services: Services): Promise<void> {
@@ -14,9 +19,18 @@ export async function recoverInterruptedWork(services: Services): Promise<void> 
 }
 
 /** Returns the function that stops them. */
-export function startBackgroundTasks(services: Services, appLifecycle: AppLifecycle): () => void {
+export function startBackgroundTasks(
+  services: Services,
+  appLifecycle: AppLifecycle,
+  photoStore: Stores["photoStore"],
+): () => void {
   runInBackground("recoverInterruptedWork", recoverInterruptedWork(services));
+  const indexTimer = setTimeout(
+    () => runInBackground("prepareSearchIndex", prepareSearchIndex(photoStore.getState())),
+    INDEX_DELAY_MS,
+  );
   const stopFunctions = [
+    () => clearTimeout(indexTimer),
     services.entitlementService.startMonitoring(),
     services.stampQueue.startQueue(),
     scheduleAutomaticCleaning(services.cacheCleaner, services.tempFileService),

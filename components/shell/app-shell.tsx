@@ -23,7 +23,10 @@ export function AppShell(): ReactNode {
   const background = useThemeColor("background");
   const hasWriteFailed = useStore(stores.database.statusStore, (status) => status.hasWriteFailed);
 
-  useEffect(() => startBackgroundTasks(services, platform.appLifecycle), [services, platform]);
+  useEffect(
+    () => startBackgroundTasks(services, platform.appLifecycle, stores.photoStore),
+    [services, platform, stores],
+  );
 
   useEffect(() => {
     if (hasWriteFailed) {

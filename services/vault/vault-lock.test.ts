@@ -18,7 +18,7 @@ async function createLockedApp() {
 
 async function createRunningApp() {
   const app = await createLockedApp();
-  onTestFinished(startBackgroundTasks(app, app.platform.appLifecycle));
+  onTestFinished(startBackgroundTasks(app, app.platform.appLifecycle, app.photoStore));
   return { app, emitState: app.platform.appLifecycle.emitState };
 }
 

@@ -34,3 +34,15 @@ export function applyChanges(shards: ShardMap, changes: RecordChange[]): void {
     shards.set(shardKey, shard);
   }
 }
+
+const MAX_ESCAPE_GROWTH = 1.25;
+
+/** One non-ASCII character makes the engine hold the whole string as UTF-16, which slows the launch. */
+export function serializeShard(shard: Shard | undefined): string {
+  const json = JSON.stringify(shard);
+  const asciiJson = json.replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, "0")}`,
+  );
+  return asciiJson.length <= json.length * MAX_ESCAPE_GROWTH ? asciiJson : json;
+}

@@ -2,7 +2,7 @@ import { isEmpty, partition, uniq } from "lodash-es";
 import pLimit from "p-limit";
 import type { KeyValueStore } from "@/platform/key-value-store";
 import { deleteJournal, writeJournal } from "./journal";
-import { applyChanges, type RecordChange, type ShardMap } from "./shards";
+import { applyChanges, type RecordChange, serializeShard, type ShardMap } from "./shards";
 
 export interface Transaction {
   changes: RecordChange[];
@@ -41,7 +41,7 @@ export function createWriteQueue(
     }
     applyChanges(shards, transaction.changes);
     const [emptyKeys, populatedKeys] = partition(dirtyKeys, (key) => isEmpty(shards.get(key)));
-    await keyValueStore.writeEntries(populatedKeys.map((key) => [key, JSON.stringify(shards.get(key))]));
+    await keyValueStore.writeEntries(populatedKeys.map((key) => [key, serializeShard(shards.get(key))]));
     await keyValueStore.deleteEntries(emptyKeys);
     if (transaction.journalKeys) {
       await deleteJournal(keyValueStore, transaction.journalKeys);

@@ -2,7 +2,6 @@ import { PDFDocument } from "@cantoo/pdf-lib";
 import { render, screen, waitFor } from "@testing-library/react-native";
 import { createControls } from "@/dev/fakes/controls";
 import { createFakeBilling, createTierControls } from "@/dev/fakes/fake-billing";
-import { test } from "@/e2e/support/fixtures";
 import { phoneAdapters, phoneViews } from "@/platform/phone/phone-platform";
 import { registerApp } from "@/root";
 import { readImageMetadata } from "@/services/imaging/image-metadata";

@@ -1,4 +1,4 @@
-const SLICE_DURATION_MS = 16;
+const SLICE_DURATION_MS = 10;
 
 export function sleep(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));

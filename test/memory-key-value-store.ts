@@ -6,7 +6,8 @@ import { noop } from "lodash-es";
  */
 export function createMemoryKeyValueStore(values, beforeChange = noop) {
   return {
-    readEntries: async (keyPrefix) => [...values].filter(([key]) => key.startsWith(keyPrefix)),
+    listKeys: async (keyPrefix) => [...values.keys()].filter((key) => key.startsWith(keyPrefix)),
+    readEntries: async (keys) => [...values].filter(([key]) => keys.includes(key)),
     async writeEntries(entries) {
       for (const [key, value] of entries) {
         await beforeChange(key, value);

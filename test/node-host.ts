@@ -8,7 +8,9 @@ function createMemoryStorage() {
       tables.set(name, table);
       return {
         readAll: async () => new Map(table),
+        listKeys: async () => [...table.keys()],
         readValue: async (key) => table.get(key),
+        readValues: async (keys) => keys.map((key) => table.get(key)),
         writeValues: async (entries) =>
           entries.forEach(([key, value]) => (value === undefined ? table.delete(key) : table.set(key, value))),
       };

@@ -18,7 +18,12 @@ function openTable<Value>(database: IDBPDatabase, name: string): DeviceTable<Val
   }
 
   return {
+    listKeys: () => database.getAllKeys(name) as Promise<string[]>,
     readValue: (key) => database.get(name, key),
+    readValues(keys) {
+      const { store } = database.transaction(name);
+      return Promise.all(keys.map((key) => store.get(key)));
+    },
     async readAll() {
       const { store } = database.transaction(name);
       const [keys, values] = await Promise.all([store.getAllKeys(), store.getAll()]);

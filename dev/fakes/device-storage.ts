@@ -2,7 +2,9 @@ export const TABLE_NAMES = ["assets", "contents", "files", "keyValues", "secrets
 
 export interface DeviceTable<Value> {
   readAll(): Promise<Map<string, Value>>;
+  listKeys(): Promise<string[]>;
   readValue(key: string): Promise<Value | undefined>;
+  readValues(keys: readonly string[]): Promise<(Value | undefined)[]>;
   /** Atomic. An undefined value deletes its key. */
   writeValues(entries: readonly (readonly [string, Value | undefined])[]): Promise<void>;
 }

@@ -2,8 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { KeyValuePair, KeyValueStore } from "@/platform/key-value-store";
 
 export const keyValueStore: KeyValueStore = {
-  async readEntries(keyPrefix) {
-    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+  listKeys: async (keyPrefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix)),
+  async readEntries(keys) {
     const entries = await AsyncStorage.multiGet(keys);
     return entries.flatMap(([key, value]): KeyValuePair[] => (value === null ? [] : [[key, value]]));
   },

@@ -70,7 +70,7 @@ describe("deleteFolder", () => {
 describe("recoverFolders", () => {
   it("lists the photos of an unreadable folder under their date", async () => {
     const { app, folder } = await createAppWithPhotos(2);
-    const [[folderKey]] = await app.device.keyValueStore.readEntries("db/data/folders/");
+    const [folderKey] = await app.device.keyValueStore.listKeys("db/data/folders/");
     await app.device.keyValueStore.writeEntries([[folderKey, "{"]]);
 
     const relaunchedApp = await app.relaunchApp();

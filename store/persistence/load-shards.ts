@@ -1,10 +1,14 @@
-import { attempt, isError, isPlainObject } from "lodash-es";
+import { attempt, chunk, isError, isPlainObject } from "lodash-es";
+import { pMapIterable } from "p-map";
 import type { KeyValuePair, KeyValueStore } from "@/platform/key-value-store";
 import { JOURNAL_KEY_PREFIX, parseJournal } from "./journal";
 import { applyChanges, KEY_PREFIX, SHARD_KEY_PREFIX, type ShardMap } from "./shards";
 import type { Transaction } from "./write-queue";
 
 const CORRUPT_KEY_PREFIX = `${KEY_PREFIX}corrupt/`;
+
+const READ_BATCH_SIZE = 32;
+const READ_AHEAD_BATCH_COUNT = 4;
 
 interface LoadedShards {
   shards: ShardMap;
@@ -17,17 +21,25 @@ interface LoadedShards {
 
 /** Reads every shard and replays the journal in memory. It writes nothing. */
 export async function loadShards(keyValueStore: KeyValueStore): Promise<LoadedShards> {
-  const storedValues = new Map(await keyValueStore.readEntries(KEY_PREFIX));
-  const listKeys = (prefix: string): string[] => [...storedValues.keys()].filter((key) => key.startsWith(prefix));
+  const keys = await keyValueStore.listKeys(KEY_PREFIX);
+  const listKeys = (prefix: string): string[] => keys.filter((key) => key.startsWith(prefix));
+  const storedValues = new Map<string, string>();
   const shards: ShardMap = new Map();
   const corruptKeys: string[] = [];
 
-  for (const key of listKeys(SHARD_KEY_PREFIX)) {
-    const shard = attempt(JSON.parse, storedValues.get(key));
-    if (isPlainObject(shard)) {
-      shards.set(key, shard);
-    } else {
-      corruptKeys.push(key);
+  // The storage thread reads the next batches while this thread parses one.
+  const batches = pMapIterable(chunk(keys, READ_BATCH_SIZE), (batch) => keyValueStore.readEntries(batch), {
+    concurrency: READ_AHEAD_BATCH_COUNT,
+  });
+  for await (const entries of batches) {
+    entries.forEach(([key, value]) => storedValues.set(key, value));
+    for (const [key, value] of entries.filter(([entryKey]) => entryKey.startsWith(SHARD_KEY_PREFIX))) {
+      const shard = attempt(JSON.parse, value);
+      if (isPlainObject(shard)) {
+        shards.set(key, shard);
+      } else {
+        corruptKeys.push(key);
+      }
     }
   }
 

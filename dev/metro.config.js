@@ -4,6 +4,7 @@ const releaseConfig = require("../metro.config");
 
 // dev/ is an npm workspace, so Expo serves lazy bundles and DOM components from the whole repository.
 const config = getDefaultConfig(__dirname);
+config.cacheVersion = releaseConfig.cacheVersion;
 config.watchFolders = [releaseConfig.projectRoot];
 config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 

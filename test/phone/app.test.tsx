@@ -5,7 +5,6 @@ import { createFakeBilling, createTierControls } from "@/dev/fakes/fake-billing"
 import { phoneAdapters, phoneViews } from "@/platform/phone/phone-platform";
 import { registerApp } from "@/root";
 import { readImageMetadata } from "@/services/imaging/image-metadata";
-import { test } from "@/test/contracts/subject";
 import { phone, readFileUri } from "@/test/expo-fakes/phone";
 import { createTranslator } from "@/test/translations";
 import {

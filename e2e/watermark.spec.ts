@@ -42,3 +42,15 @@ test("a logo marks only the selected photo", async ({ app }) => {
   const { right, bottom } = await findMark(app, files[1]);
   expect(Math.max(right, bottom)).toBeLessThan(0.33);
 });
+
+test("a second run on a folder leaves out the first run's copies", async ({ app }) => {
+  await app.launchApp({ tier: "pro" });
+  await app.createFolder("Roof A", await createJpegFiles(2));
+  await app.pressButtons("More", "Watermark");
+  await app.getField("Watermark text").fill("© Alder");
+  await app.pressButtons("Apply to 2 photos");
+  await expect(app.getPhotoTiles()).toHaveCount(4, { timeout: 60_000 });
+
+  await app.pressButtons("More", "Watermark");
+  await expect(app.getButton("Apply to 2 photos")).toBeVisible();
+});

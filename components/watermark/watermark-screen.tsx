@@ -18,6 +18,7 @@ import { useServices, useStores } from "@/lib/app-context";
 import { showBatchResult } from "@/lib/batch-result";
 import { goBack } from "@/lib/navigation";
 import { WATERMARK_POSITIONS, WATERMARK_RANGES, WATERMARK_TEXT_LIMIT, type WatermarkPreset } from "@/models/watermark";
+import { excludeCopies } from "@/services/photos/photo-queries";
 import { validatePreset } from "@/services/watermark/watermark-service";
 import { getIds } from "@/utils/get-ids";
 import { WatermarkPreview } from "./watermark-preview";
@@ -26,7 +27,9 @@ export function WatermarkScreen(): ReactNode {
   const { t } = useTranslation();
   const { logoService, watermarkService } = useServices();
   const storedPreset = useStore(useStores().watermarkPresetStore);
-  const { folder, photos } = useRoutePhotos();
+  const { folder, photos: routePhotos, isSelection } = useRoutePhotos();
+  // A second run on a folder must not mark the first run's copies again.
+  const photos = isSelection ? routePhotos : excludeCopies(routePhotos);
   const runJob = useJobRunner();
   const [edits, setEdits] = useState<Partial<WatermarkPreset>>({});
   const preset = { ...storedPreset, ...edits };

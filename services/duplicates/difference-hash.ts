@@ -1,10 +1,9 @@
 import type { SkImage } from "@shopify/react-native-skia";
 import { range } from "lodash-es";
+import { RGBA_PIXEL_FORMAT } from "@/services/imaging/skia-image";
 
 const COLUMN_COUNT = 9;
 const ROW_COUNT = 8;
-/** ColorType.RGBA_8888 and AlphaType.Unpremul. */
-const PIXEL_FORMAT = { colorType: 4, alphaType: 3 };
 /** On a scale of 255. Without a margin, compression noise would decide the bits of a plain sky or wall. */
 const BRIGHTNESS_MARGIN = 0.5;
 
@@ -12,7 +11,7 @@ const BRIGHTNESS_MARGIN = 0.5;
 export function computeDifferenceHash(image: SkImage): string {
   const width = image.width();
   const height = image.height();
-  const pixels = image.readPixels(0, 0, { width, height, ...PIXEL_FORMAT });
+  const pixels = image.readPixels(0, 0, { width, height, ...RGBA_PIXEL_FORMAT });
   if (!pixels) {
     throw new Error(`Skia failed to read ${width} x ${height} pixels`);
   }

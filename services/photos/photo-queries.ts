@@ -3,6 +3,7 @@ import { AppError } from "@/models/app-error";
 import type { Photo } from "@/models/photo";
 import { createNameAllocator } from "@/services/naming/photo-names";
 import type { RecordMap } from "@/store/collection-store";
+import { getIds } from "@/utils/get-ids";
 import { memoizeByReference } from "@/utils/memoize-by-reference";
 import { foldCase } from "@/utils/text";
 
@@ -16,6 +17,12 @@ const groupPhotosByFolder = memoizeByReference((photos: RecordMap<Photo>) =>
 export function getFolderPhotos(photos: RecordMap<Photo>, folderId: string): readonly Photo[] {
   const groups = groupPhotosByFolder(photos);
   return (Object.hasOwn(groups, folderId) && groups[folderId]) || NO_PHOTOS;
+}
+
+/** Omits each watermarked copy and kept version whose source is also in `photos`. */
+export function excludeCopies(photos: readonly Photo[]): Photo[] {
+  const photoIds = new Set(getIds(photos));
+  return photos.filter((photo) => photo.sourcePhotoId === null || !photoIds.has(photo.sourcePhotoId));
 }
 
 /** The capture time, or the import time of a photo that has none. */

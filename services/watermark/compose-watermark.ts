@@ -1,8 +1,8 @@
 import type { SkiaApi } from "@/platform/graphics";
 import { readExifOrientation } from "@/services/imaging/image-metadata";
-import { drawJpeg, runWithSkiaImage } from "@/services/imaging/skia-image";
+import { assertOpaqueImageDrawn, drawJpeg, runWithSkiaImage } from "@/services/imaging/skia-image";
 import { readRgbProfile, removeRenderingHints, writeColorProfile } from "@/services/metadata/jpeg/color-profile";
-import type { DrawWatermark } from "./draw-watermark";
+import type { Watermark } from "./watermark-layout";
 
 export const WATERMARK_JPEG_QUALITY = 0.92;
 
@@ -14,7 +14,7 @@ const ROTATION_DEGREES: Record<number, number> = { 3: 180, 4: 180, 5: 270, 6: 90
  * Returns an upright, marked copy of a JPEG. Skia gets only the stored pixels, so every build gives the same result. On
  * a phone its CPU surface has no color space, and it would drop a Display P3 profile without converting the pixels.
  */
-export function composeWatermark(skia: SkiaApi, bytes: Uint8Array, drawWatermark: DrawWatermark): Uint8Array {
+export function composeWatermark(skia: SkiaApi, bytes: Uint8Array, watermark: Watermark): Uint8Array {
   const orientation = readExifOrientation(bytes);
   const degrees = ROTATION_DEGREES[orientation] ?? 0;
   const jpeg = runWithSkiaImage(skia, removeRenderingHints(bytes), (image) => {
@@ -27,7 +27,8 @@ export function composeWatermark(skia: SkiaApi, bytes: Uint8Array, drawWatermark
       canvas.scale(MIRRORED_ORIENTATIONS.includes(orientation) ? -1 : 1, 1);
       canvas.drawImage(image, -width / 2, -height / 2);
       canvas.restore();
-      drawWatermark(canvas, size);
+      assertOpaqueImageDrawn(canvas);
+      watermark.drawMark(canvas, size);
     });
   });
   return writeColorProfile(jpeg, readRgbProfile(bytes));

@@ -1,8 +1,9 @@
-import { sortBy } from "lodash-es";
+import { noop, sortBy } from "lodash-es";
 import sharp from "sharp";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { DEFAULT_WATERMARK_PRESET } from "@/models/watermark";
 import { readImageMetadata } from "@/services/imaging/image-metadata";
+import { drawImage } from "@/services/imaging/skia-image";
 import { createJpeg } from "@/test/images";
 import { abortAfter, createAppWithFiles, editAsset, getSortedHashes, listLibraryHashes } from "@/test/library-fixtures";
 import { decodeUpright, findChangedRegion } from "@/test/pixel-comparison";
@@ -24,14 +25,18 @@ function listCopies(app) {
   return sortBy(app.photoStore.listRecords(), "displayName").filter((photo) => photo.sourcePhotoId);
 }
 
-/** Returns the copy's bytes. A logo is a red rectangle of 2:1. */
-async function watermarkFile(bytes, changes = {}) {
-  const { app, photos } = await createAppWithFiles([bytes]);
+/** Returns the copies' bytes. A logo is a red rectangle of 2:1. */
+async function watermarkFiles(files, changes = {}) {
+  const { app, photos } = await createAppWithFiles(files);
   const logo = await createPlainImage("red", { width: 800, height: 400 }).png().toBuffer();
   app.host.pickedAssetIds = [await app.device.photoLibrary.addAsset("logo.png", logo)];
   await app.logoService.pickWatermarkLogo();
   await watermarkPhotos(app, photos, { logoUri: app.watermarkPresetStore.getState().logoUri, ...changes });
-  return app.photoFileService.readPhoto(listCopies(app)[0]);
+  return Promise.all(listCopies(app).map((copy) => app.photoFileService.readPhoto(copy)));
+}
+
+async function watermarkFile(bytes, changes = {}) {
+  return (await watermarkFiles([bytes], changes))[0];
 }
 
 async function findMark(changes, size) {
@@ -159,6 +164,29 @@ describe("a batch", () => {
       succeededCount: 2,
       skippedItems: [{ name: "photo-2", error: { code: "photos.errors.damaged" } }],
     });
+  });
+
+  it("names a photo that Skia opens but fails to draw", async () => {
+    const { app, photos } = await createAppWithPhotos(1, { tier: "pro" });
+    const skia = await app.platform.graphics.loadSkia();
+    vi.spyOn(skia.Image, "MakeImageFromEncoded").mockReturnValueOnce(drawImage(skia, photos[0], noop));
+    expect(await watermarkPhotos(app, photos)).toMatchObject({
+      succeededCount: 0,
+      skippedItems: [{ name: "photo-1", error: { code: "photos.errors.damaged" } }],
+    });
+  });
+
+  it("scales the logo to each photo's size", async () => {
+    const sizes = [
+      { width: 640, height: 480 },
+      { width: 480, height: 640 },
+      { width: 1280, height: 960 },
+      { width: 480, height: 640 },
+    ];
+    const files = await Promise.all(sizes.map((size) => createPlainImage("black", size).jpeg().toBuffer()));
+    const copies = await watermarkFiles(files, { kind: "logo", scale: 0.25 });
+    const marks = await Promise.all(files.map((bytes, index) => findChangedRegion(bytes, copies[index])));
+    expect(marks.map(({ left, right }) => right - left)).toEqual(sizes.map(() => expect.closeTo(0.25, 1.5)));
   });
 
   it("stores its preset", async () => {

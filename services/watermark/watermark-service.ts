@@ -15,7 +15,9 @@ import { type BatchResult, runBatch } from "@/services/photos/run-batch";
 import type { Stores } from "@/store/stores";
 import type { JobOptions } from "@/utils/job";
 import { composeWatermark } from "./compose-watermark";
-import { createLogoWatermark, createTextWatermark, type DrawWatermark } from "./draw-watermark";
+import { createLogoWatermark } from "./logo-watermark";
+import { createTextWatermark } from "./text-watermark";
+import type { Watermark } from "./watermark-layout";
 
 /** One photo is read or saved while Skia, which blocks, draws another. Only one is decoded in Skia at a time. */
 const CONCURRENCY = 2;
@@ -53,12 +55,20 @@ export function createWatermarkService({
   photoFileService,
   photoService,
 }: Dependencies): WatermarkService {
-  async function loadWatermark(preset: WatermarkPreset): Promise<DrawWatermark> {
+  async function loadWatermark(preset: WatermarkPreset): Promise<Watermark> {
     entitlementService.assertFeatureAccess("watermark");
     throwIfError(validatePreset(watermarkPresetSchema.parse(preset)));
     return preset.kind === "logo" && preset.logoUri
       ? createLogoWatermark(await graphics.loadSkia(), await fileSystem.readFile(toDocumentRef(preset.logoUri)), preset)
       : createTextWatermark(await graphics.loadTextEngine(), preset);
+  }
+
+  async function runWithWatermark<Result>(
+    preset: WatermarkPreset,
+    task: (watermark: Watermark) => Promise<Result>,
+  ): Promise<Result> {
+    const watermark = await loadWatermark(preset);
+    return task(watermark).finally(watermark.dispose);
   }
 
   /** Skia cannot decode HEIC, so the platform converts whatever is not a JPEG. */
@@ -70,8 +80,8 @@ export function createWatermarkService({
       : (await photoFileService.renderPhoto(photo, { bounds: null, quality: 0.97 })).bytes;
   }
 
-  async function createCopy(photo: Photo, drawWatermark: DrawWatermark, displayName: string): Promise<void> {
-    const jpeg = composeWatermark(await graphics.loadSkia(), await readAsJpeg(photo), drawWatermark);
+  async function createCopy(photo: Photo, watermark: Watermark, displayName: string): Promise<void> {
+    const jpeg = composeWatermark(await graphics.loadSkia(), await readAsJpeg(photo), watermark);
     // A watermarked copy is made for publication, so it carries no position.
     const bytes = writeCaptureMetadata(jpeg, { takenAt: photo.takenAt, lat: null, lon: null });
     const originalName = createFileName(displayName, "jpg");
@@ -91,17 +101,17 @@ export function createWatermarkService({
   }
 
   return {
-    renderPreview: async (imageBytes, preset) =>
-      composeWatermark(await graphics.loadSkia(), imageBytes, await loadWatermark(preset)),
-    async watermarkPhotos(photoIds, preset, getCopyName, options = {}) {
-      const drawWatermark = await loadWatermark(preset);
-      watermarkPresetStore.updateState(preset);
-      return runBatch(
-        photoStore.getRecords(photoIds),
-        (photo) => photo.displayName,
-        { ...options, concurrency: CONCURRENCY },
-        (photo) => createCopy(photo, drawWatermark, getCopyName(photo.displayName)),
-      );
-    },
+    renderPreview: (imageBytes, preset) =>
+      runWithWatermark(preset, async (watermark) => composeWatermark(await graphics.loadSkia(), imageBytes, watermark)),
+    watermarkPhotos: (photoIds, preset, getCopyName, options = {}) =>
+      runWithWatermark(preset, (watermark) => {
+        watermarkPresetStore.updateState(preset);
+        return runBatch(
+          photoStore.getRecords(photoIds),
+          (photo) => photo.displayName,
+          { ...options, concurrency: CONCURRENCY },
+          (photo) => createCopy(photo, watermark, getCopyName(photo.displayName)),
+        );
+      }),
   };
 }

@@ -1,6 +1,7 @@
-import { once } from "lodash-es";
+import { attempt, isError, once } from "lodash-es";
 import type { ImageCodec } from "@/dev/fakes/device-host";
 import { detectImageFormat } from "@/services/imaging/image-format";
+import { readImageMetadata } from "@/services/imaging/image-metadata";
 import { fetchFromPrintService, toBlob } from "./print-service-client";
 
 type TranscodedImage = Awaited<ReturnType<ImageCodec["transcodeImage"]>>;
@@ -30,14 +31,11 @@ export async function toDecodableBlob(bytes: Uint8Array): Promise<Blob> {
 }
 
 export const canvasImageCodec: ImageCodec = {
+  // An <img> element would also read only the header, but Chromium's memory cache would then keep each file.
   async measureImage(bytes) {
-    const image = new Image();
-    image.src = URL.createObjectURL(await toDecodableBlob(bytes));
-    await new Promise((resolve, reject) => {
-      image.addEventListener("load", resolve);
-      image.addEventListener("error", reject);
-    }).finally(() => URL.revokeObjectURL(image.src));
-    return { width: image.naturalWidth, height: image.naturalHeight };
+    const metadata = attempt(readImageMetadata, bytes);
+    const { width, height } = isError(metadata) ? await createImageBitmap(await toDecodableBlob(bytes)) : metadata;
+    return { width, height };
   },
 
   async transcodeImage(bytes, options) {

@@ -1,17 +1,16 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useStore } from "zustand";
-import { useStores } from "@/lib/app-context";
 import type { MenuItem } from "@/lib/overlays";
 import { getFolderPhotos } from "@/services/photos/photo-queries";
 import { getIds } from "@/utils/get-ids";
 import { useFeatureGate } from "./use-feature-gate";
+import { usePhotos } from "./use-photos";
 import { useStampPhotos } from "./use-stamp-photos";
 
 /** The actions that apply to `selectedIds`, or to the whole folder without it. */
 export function useBatchMenuItems(folderId: string, selectedIds?: string[]): MenuItem[] {
   const { t } = useTranslation();
-  const folderPhotos = getFolderPhotos(useStore(useStores().photoStore), folderId);
+  const folderPhotos = getFolderPhotos(usePhotos(), folderId);
   const runWithFeature = useFeatureGate();
   const stampPhotos = useStampPhotos();
   const params = { folderId, photoIds: selectedIds?.join(",") };

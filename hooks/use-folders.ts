@@ -5,6 +5,7 @@ import type { Folder } from "@/models/folder";
 import type { Photo } from "@/models/photo";
 import { findVisibleFolder, listVisibleFolders } from "@/services/folders/folder-queries";
 import { getFolderPhotos, sortPhotosByTime } from "@/services/photos/photo-queries";
+import { usePhotos } from "./use-photos";
 
 function useFolderLocalizer(): (folder: Folder) => Folder {
   const { t } = useTranslation();
@@ -12,9 +13,8 @@ function useFolderLocalizer(): (folder: Folder) => Folder {
 }
 
 export function useFolders(): Folder[] {
-  const { folderStore, photoStore } = useStores();
   const localizeFolder = useFolderLocalizer();
-  return listVisibleFolders(useStore(folderStore), useStore(photoStore)).map(localizeFolder);
+  return listVisibleFolders(useStore(useStores().folderStore), usePhotos()).map(localizeFolder);
 }
 
 export function useFolder(folderId: string): Folder | undefined {
@@ -25,6 +25,5 @@ export function useFolder(folderId: string): Folder | undefined {
 
 /** In capture order. */
 export function useFolderPhotos(folderId: string): Photo[] {
-  const photos = useStore(useStores().photoStore);
-  return sortPhotosByTime(getFolderPhotos(photos, folderId));
+  return sortPhotosByTime(getFolderPhotos(usePhotos(), folderId));
 }

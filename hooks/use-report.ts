@@ -3,10 +3,10 @@ import { usePlatform, useStores } from "@/lib/app-context";
 import type { PaperSize, Report, ReportRevision } from "@/models/report";
 import { resolvePaperSize } from "@/services/reports/layout/paper";
 import { getReportItems, listRevisions, type ReportItem } from "@/services/reports/report-queries";
+import { usePhotos } from "./use-photos";
 
 export function useReportItems(report: Report): ReportItem[] {
-  const { photoStore, reportStore } = useStores();
-  return getReportItems(report, useStore(reportStore), useStore(photoStore));
+  return getReportItems(report, useStore(useStores().reportStore), usePhotos());
 }
 
 /** Newest first. */

@@ -2,14 +2,13 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useStore } from "zustand";
 import { PhotoImage } from "@/components/photos/photo-image";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Touchable } from "@/components/ui/touchable";
 import { useFormatters } from "@/hooks/use-formatters";
-import { useStores } from "@/lib/app-context";
+import { usePhotos } from "@/hooks/use-photos";
 import { type Folder, UNFILED_FOLDER_ID } from "@/models/folder";
 import { summarizeFolder } from "@/services/folders/folder-queries";
 
@@ -22,7 +21,7 @@ export function FolderCard({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const photos = useStore(useStores().photoStore);
+  const photos = usePhotos();
   const { photoCount, previewPhotos, lastPhotoDate } = summarizeFolder(folder, photos);
 
   return (

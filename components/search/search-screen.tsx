@@ -2,14 +2,13 @@ import { router, useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useStore } from "zustand";
 import { PhotoGrid, type PhotoGridRef } from "@/components/photos/photo-grid";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SectionLabel } from "@/components/ui/section";
 import { TabScreen, useTabBarLayout } from "@/components/ui/tab-screen";
 import { TextField } from "@/components/ui/text-field";
 import { useFolders } from "@/hooks/use-folders";
-import { useStores } from "@/lib/app-context";
+import { usePhotos } from "@/hooks/use-photos";
 import { buildSearchIndex, prepareSearchIndex, searchPhotos } from "@/services/search/photo-search";
 import { runInBackground } from "@/utils/run-in-background";
 
@@ -19,7 +18,7 @@ export function SearchScreen(): ReactNode {
   const [query, setQuery] = useState("");
   const hasQuery = query.trim() !== "";
   const folders = useFolders();
-  const photos = useStore(useStores().photoStore);
+  const photos = usePhotos();
   const results = hasQuery ? searchPhotos(buildSearchIndex(photos), folders, query) : [];
   const isFocused = useIsFocused();
   const gridRef = useRef<PhotoGridRef>(null);

@@ -1,5 +1,6 @@
 import { xor } from "lodash-es";
 import { useState } from "react";
+import { getIds } from "@/utils/get-ids";
 
 export interface Selection<Item> {
   /** Null outside selection mode. */
@@ -27,6 +28,6 @@ export function useSelection<Item extends { id: string }>(
     startSelection: () => setSelectedIds(new Set()),
     endSelection: () => setSelectedIds(null),
     toggleItem: (item) => setSelectedIds((ids) => new Set(xor([...(ids ?? [])], [item.id]))),
-    toggleAll: () => setSelectedIds(new Set(isAllSelected ? [] : items.map((item) => item.id))),
+    toggleAll: () => setSelectedIds(new Set(isAllSelected ? [] : getIds(items))),
   };
 }

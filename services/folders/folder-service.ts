@@ -10,6 +10,7 @@ import { getFolderPhotos, getPhotoDate } from "@/services/photos/photo-queries";
 import type { PhotoService } from "@/services/photos/photo-service";
 import type { SessionService } from "@/services/sessions/session-service";
 import type { Stores } from "@/store/stores";
+import { getIds } from "@/utils/get-ids";
 import { listUserFolders } from "./folder-queries";
 
 export interface FolderService {
@@ -52,7 +53,7 @@ export function createFolderService({
   }
 
   function listPhotoIds(folderId: string): string[] {
-    return getFolderPhotos(photoStore.getState(), folderId).map((photo) => photo.id);
+    return getIds(getFolderPhotos(photoStore.getState(), folderId));
   }
 
   function putFolder(id: string, name: string): Folder {

@@ -3,6 +3,7 @@ import { type FileRef, toDocumentRef } from "@/platform/file-system";
 import type { Platform } from "@/platform/platform";
 import type { TempFileService } from "@/services/temp-files/temp-file-service";
 import type { Stores } from "@/store/stores";
+import { getIds } from "@/utils/get-ids";
 import { getFirstIndex, listRevisions, listSupersededRevisions } from "./report-queries";
 
 /** Stores and deletes finished PDFs. None of it depends on the tier. */
@@ -39,7 +40,7 @@ export function createReportArchiveService({
       await fileSystem.deleteFile(toDocumentRef(revision.pdfPath));
       revisionStore.deleteRecords([revision.id]);
     }
-    await tempFileService.deleteOwnedFiles(revisions.map((revision) => revision.id));
+    await tempFileService.deleteOwnedFiles(getIds(revisions));
   }
 
   return {

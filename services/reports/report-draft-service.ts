@@ -6,6 +6,7 @@ import { normalizeText, validateText } from "@/services/naming/text-limits";
 import { getFolderPhotos, sortPhotosByTime } from "@/services/photos/photo-queries";
 import type { FeatureGuard } from "@/services/tiers/entitlement-service";
 import type { Stores } from "@/store/stores";
+import { getIds } from "@/utils/get-ids";
 import { excludePhotos } from "./report-edits";
 import { MAX_REPORT_PHOTOS, REPORT_TEXT_LIMITS } from "./report-limits";
 import { getFirstIndex, getReportPhotos } from "./report-queries";
@@ -94,7 +95,7 @@ export function createReportDraftService({
         title: folderStore.getRecord(folderId)?.name ?? "",
         description: "",
         referenceNumber: "",
-        photoOrder: sortPhotosByTime(photos).map((photo) => photo.id),
+        photoOrder: getIds(sortPhotosByTime(photos)),
         client: "",
         address: "",
         jobDate: null,
@@ -127,7 +128,7 @@ export function createReportDraftService({
     },
     splitDraft(reportId, formatPartTitle) {
       const report = requireReport(reportStore, reportId);
-      const photoIds = getReportPhotos(report, photoStore.getState()).map((photo) => photo.id);
+      const photoIds = getIds(getReportPhotos(report, photoStore.getState()));
       const parts: Report[] = [];
       for (const photoOrder of chunk(photoIds, MAX_REPORT_PHOTOS)) {
         const previousPart = parts.at(-1);

@@ -3,6 +3,7 @@ import type { Photo } from "@/models/photo";
 import { sortPhotosByTime } from "@/services/photos/photo-queries";
 import type { RecordMap } from "@/store/collection-store";
 import { normalizeDigits } from "@/utils/digits";
+import { getIds } from "@/utils/get-ids";
 import { memoizeByReference } from "@/utils/memoize-by-reference";
 import { foldCase, removeInvisibleCharacters } from "@/utils/text";
 import { createTimeSlicer } from "@/utils/time-slicing";
@@ -60,9 +61,7 @@ export function searchPhotos(
   const terms = normalizeSearchText(query).split(TERM_SEPARATORS).filter(Boolean);
   let matches = terms.length > 0 ? index : [];
   for (const term of terms) {
-    const folderIds = new Set(
-      folders.filter(({ name }) => normalizeSearchText(name).includes(term)).map(({ id }) => id),
-    );
+    const folderIds = new Set(getIds(folders.filter(({ name }) => normalizeSearchText(name).includes(term))));
     matches = matches.filter(({ photo, text }) => folderIds.has(photo.folderId) || text.includes(term));
   }
   return matches.map(({ photo }) => photo);

@@ -1,5 +1,6 @@
 import type { VaultEntry } from "@/models/vault";
 import type { Stores } from "@/store/stores";
+import { getIds } from "@/utils/get-ids";
 import type { VaultFiles } from "./vault-files";
 import type { VaultFolders } from "./vault-folders";
 import type { VaultLock } from "./vault-lock";
@@ -43,12 +44,7 @@ export function createVaultContents({
     },
     async resetVault() {
       await vaultFiles.deleteAllFiles();
-      folderStore.deleteRecords(
-        folderStore
-          .listRecords()
-          .filter((folder) => folder.inVault)
-          .map((folder) => folder.id),
-      );
+      folderStore.deleteRecords(getIds(folderStore.listRecords().filter((folder) => folder.inVault)));
       await database.flushChanges();
       await vaultLock.deletePin();
       vaultLock.lockVault();

@@ -10,6 +10,7 @@ import { deleteAssets } from "@/services/photos/delete-assets";
 import type { BatchResult } from "@/services/photos/run-batch";
 import { assertFreeSpace } from "@/services/storage/disk-space";
 import type { Stores } from "@/store/stores";
+import { getIds } from "@/utils/get-ids";
 import { type JobOptions, throwIfAborted } from "@/utils/job";
 import { createTimeSlicer } from "@/utils/time-slicing";
 import { type PendingEntryDependencies, resolvePendingEntries, type SourceState } from "./pending-entries";
@@ -57,10 +58,9 @@ export function createVaultMoveIn(dependencies: Dependencies): VaultMoveIn {
 
   function collectWithCopies(photoIds: readonly string[]): Photo[] {
     const ids = new Set(photoIds);
-    const copyIds = photoStore
-      .listRecords()
-      .filter((photo) => !ids.has(photo.id) && ids.has(photo.sourcePhotoId ?? ""))
-      .map((photo) => photo.id);
+    const copyIds = getIds(
+      photoStore.listRecords().filter((photo) => !ids.has(photo.id) && ids.has(photo.sourcePhotoId ?? "")),
+    );
     return copyIds.length > 0 ? collectWithCopies([...ids, ...copyIds]) : photoStore.getRecords([...ids]);
   }
 
@@ -127,7 +127,7 @@ export function createVaultMoveIn(dependencies: Dependencies): VaultMoveIn {
     } finally {
       movedPhotos = await resolvePendingEntries(dependencies, sourceStates);
     }
-    const movedIds = new Set(movedPhotos.map((photo) => photo.id));
+    const movedIds = new Set(getIds(movedPhotos));
     const notHiddenError = new AppError("vault.errors.notHidden", "The source was not deleted");
     return {
       succeededCount: movedPhotos.length,

@@ -12,6 +12,7 @@ import { useFolderPhotos } from "@/hooks/use-folders";
 import { useLeaveWhenRemoved } from "@/hooks/use-leave-when-removed";
 import { usePhotoActions } from "@/hooks/use-photo-actions";
 import { useStores } from "@/lib/app-context";
+import { getIds } from "@/utils/get-ids";
 import { PhotoActionRows } from "./photo-action-rows";
 import { PhotoFacts } from "./photo-facts";
 import { PhotoPager } from "./photo-pager";
@@ -23,7 +24,10 @@ export function PhotoScreen(): ReactNode {
   const [folderId] = useState(() => photoStore.getRecord(photoId)?.folderId ?? "");
   const [currentPhotoId, setCurrentPhotoId] = useState(photoId);
   const [isExpanded, setIsExpanded] = useState(false);
-  const photos = useFolderPhotos(folderId);
+  const folderPhotos = useFolderPhotos(folderId);
+  // Embedding adds and removes a version. Each change of the count would make the pager decode three photos again.
+  const [initialPhotoIds] = useState(() => new Set(getIds(folderPhotos)));
+  const photos = folderPhotos.filter(({ id }) => initialPhotoIds.has(id));
   const { renamePhoto, movePhotos, deletePhotos } = usePhotoActions();
   const index = photos.findIndex(({ id }) => id === currentPhotoId);
   const photo = photos[index];

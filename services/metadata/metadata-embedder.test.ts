@@ -1,6 +1,8 @@
 import sharp from "sharp";
 import { describe, expect, it } from "vitest";
+import { toCacheRef } from "@/platform/file-system";
 import { readImageMetadata } from "@/services/imaging/image-metadata";
+import { getPhotoSource } from "@/services/photos/photo-source";
 import { createJpeg } from "@/test/images";
 import { decodePixels } from "@/test/jpeg-fixtures";
 import { computeSha256, createAppWithFiles, killAfterEachWrite, listLibraryHashes } from "@/test/library-fixtures";
@@ -53,6 +55,15 @@ it("saves no further version when the text is already embedded", async () => {
   const records = app.photoStore.listRecords();
   await embedMetadata({ app, photo });
   expect(app.photoStore.listRecords()).toEqual(records);
+});
+
+it("keeps the thumbnail cache when it deletes the old version", async () => {
+  const { app, photo } = await createDescribedPhoto();
+  const { fileSystem, photoLibrary, thumbnailCache } = app.device;
+  await thumbnailCache.resolveImageUri(getPhotoSource(photo), "thumbnail");
+  await embedMetadata({ app, photo });
+  expect(photoLibrary.listAllAssets()).toHaveLength(1);
+  expect(await fileSystem.listDirectory(toCacheRef(thumbnailCache.directoryPath))).toHaveLength(1);
 });
 
 it("is no longer embedded after an edit", async () => {

@@ -94,7 +94,7 @@ export function createMetadataEmbedder({
       !(await photoLibrary.isLivePhoto(oldVersion.assetUri)) &&
       (await hasRecordedHash(requirePhoto(photoStore.getState(), photoId)));
     if (isRedundant) {
-      await photoDeletionService.deletePhotos([oldVersion.id]);
+      await photoDeletionService.deletePhotos([oldVersion.id], { keepThumbnails: true });
     }
   }
 

@@ -9,9 +9,14 @@ import { getIds } from "@/utils/get-ids";
 import { deleteAssets } from "./delete-assets";
 import type { PhotoFileService } from "./photo-file-service";
 
+interface DeletionOptions {
+  /** For an earlier version of a photo that remains, whose thumbnail reveals nothing more. */
+  keepThumbnails?: boolean;
+}
+
 export interface PhotoDeletionService {
   /** Deletes the files and the records. If the user refuses the system prompt, it throws and changes nothing. */
-  deletePhotos(photoIds: readonly string[]): Promise<void>;
+  deletePhotos(photoIds: readonly string[], options?: DeletionOptions): Promise<void>;
   /** Removes the records and their cached copies. The photo files stay. */
   removePhotoRecords(photoIds: readonly string[]): Promise<void>;
 }
@@ -34,18 +39,23 @@ export function createPhotoDeletionService({
   photoFileService,
   tempFileService,
 }: Dependencies): PhotoDeletionService {
-  async function removePhotoRecords(photoIds: readonly string[]): Promise<void> {
+  async function removePhotoRecords(
+    photoIds: readonly string[],
+    { keepThumbnails }: DeletionOptions = {},
+  ): Promise<void> {
     if (photoIds.length === 0) {
       return;
     }
     photoStore.deleteRecords(photoIds);
     await tempFileService.deleteOwnedFiles(photoIds);
-    // The image library cannot evict a single entry.
-    await thumbnailCache.clearThumbnails();
+    if (!keepThumbnails) {
+      // The image library cannot evict a single entry.
+      await thumbnailCache.clearThumbnails();
+    }
     await database.flushChanges();
   }
 
-  async function deletePhotos(photoIds: readonly string[]): Promise<void> {
+  async function deletePhotos(photoIds: readonly string[], options?: DeletionOptions): Promise<void> {
     const photos = photoStore.getRecords(photoIds);
     const [libraryPhotos, privatePhotos] = partition(photos, (photo) => photo.storage === "library");
     const hasFullAccess = (await permissions.getPermission("photoLibrary")) === "granted";
@@ -64,7 +74,7 @@ export function createPhotoDeletionService({
         deletedUris.add(photo.assetUri);
       }
     } finally {
-      await removePhotoRecords(getIds(photos.filter(isDeleted)));
+      await removePhotoRecords(getIds(photos.filter(isDeleted)), options);
     }
     if (photos.every(isDeleted)) {
       return;
@@ -79,6 +89,6 @@ export function createPhotoDeletionService({
 
   return {
     removePhotoRecords,
-    deletePhotos: (photoIds) => photoFileService.runWithFileLock(() => deletePhotos(photoIds)),
+    deletePhotos: (photoIds, options) => photoFileService.runWithFileLock(() => deletePhotos(photoIds, options)),
   };
 }

@@ -15,8 +15,8 @@ export interface PhotoFileService {
   getPhotoStatus(photo: Photo): Promise<AssetStatus>;
   readPhoto(photo: Photo): Promise<Uint8Array>;
   renderPhoto(photo: Photo, options: RenderOptions): Promise<RenderedImage>;
-  /** Computes the hash once and stores it in the record. */
-  getSha256(photo: Photo): Promise<string>;
+  /** The SHA-256 of the file as it is now. The record's is stale if another app has edited the asset. */
+  hashPhoto(photo: Photo): Promise<string>;
   /** Creates a library asset named `fileName`, checks that it exists, and returns its id. */
   saveToLibrary(bytes: Uint8Array, fileName: string): Promise<string>;
   /** Serializes the operations that move or delete photo files. It is not reentrant. */
@@ -101,13 +101,12 @@ export function createPhotoFileService({
     readPhoto,
     saveToLibrary,
     renderPhoto: (photo, options) => readSource(photo, (source) => imageRenderer.renderImage(source, photo, options)),
-    async getSha256(photo) {
-      const storedHash = getCurrentRecord(photo).sha256;
-      if (storedHash) {
-        return storedHash;
-      }
+    async hashPhoto(photo) {
       const sha256 = await cryptography.computeSha256(await readPhoto(photo));
-      photoStore.updateRecord(photo.id, { sha256 });
+      if (sha256 !== getCurrentRecord(photo).sha256) {
+        // The next duplicate scan reads the edited photo again.
+        photoStore.updateRecord(photo.id, { sha256: null, phash: null });
+      }
       return sha256;
     },
     runWithFileLock: pLimit(1),

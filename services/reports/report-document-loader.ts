@@ -50,7 +50,7 @@ export function createReportDocumentLoader({
       // Embedding metadata changes the file, but a transaction proves only the hash that was stamped.
       const proof = photo.stampId ? stampStore.getRecord(photo.stampId)?.proof : null;
       logEntries.set(photo.id, {
-        sha256: proof?.sha256 ?? (await photoFileService.getSha256(photo)),
+        sha256: proof?.sha256 ?? (await photoFileService.hashPhoto(photo)),
         stampTransaction: proof?.txHash ?? null,
       });
     }

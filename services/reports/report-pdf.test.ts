@@ -1,7 +1,7 @@
-import { createHash } from "node:crypto";
 import { range } from "lodash-es";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
+import { computeSha256, editAsset } from "@/test/library-fixtures";
 import { readPdf } from "@/test/pdf-reader";
 import { findOverflowingPageNumbers, listExpectedPhotos, listPrintedPhotos } from "@/test/report-assertions";
 import { createReportFixture, setUpChromiumPrinter } from "@/test/report-fixtures";
@@ -211,10 +211,19 @@ describe("options", () => {
       .join(" ");
     for (const [index, { name, bytes }] of files.entries()) {
       const time = `2026-05-12 09:${String(index).padStart(2, "0")}:00 -06:00`;
-      const sha256 = createHash("sha256").update(bytes).digest("hex");
+      const sha256 = await computeSha256(bytes);
       expect(logText).toContain(`CL-12-${index + 1} ${name} ${time} SHA-256 ${sha256}`);
     }
     expect(pdf.pages).toHaveLength(revision.pageCount);
     expect(findOverflowingPageNumbers(pdf)).toEqual([]);
+  });
+
+  test("the photo log has the current hash of a photo that another app has edited", async () => {
+    const [file, editedFile] = await createCodedFiles(2);
+    const { app, photos, setOptions, generatePdf } = await createReportFixture({ printHtml, files: [file] });
+    await editAsset(app, photos[0], editedFile.bytes);
+    setOptions({ hasPhotoLog: true });
+
+    expect((await generatePdf()).pages[1].text).toContain(await computeSha256(editedFile.bytes));
   });
 });

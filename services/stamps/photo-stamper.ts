@@ -50,8 +50,7 @@ export function createPhotoStamper({
     const stamp: Stamp = {
       id: cryptography.createUuid(),
       photoId: photo.id,
-      // Not the stored hash: another app may have edited the asset since.
-      sha256: await cryptography.computeSha256(await photoFileService.readPhoto(photo)),
+      sha256: await photoFileService.hashPhoto(photo),
       takenAt: photo.takenAt,
       lat: photo.lat,
       lon: photo.lon,
@@ -62,7 +61,7 @@ export function createPhotoStamper({
       proof: null,
     };
     stampStore.putRecords([stamp]);
-    photoStore.updateRecord(photo.id, { stampId: stamp.id, sha256: stamp.sha256 });
+    photoStore.updateRecord(photo.id, { stampId: stamp.id });
     stampQueue.enqueueStamp(stamp.id);
   }
 

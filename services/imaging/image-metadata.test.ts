@@ -129,6 +129,17 @@ describe("text", () => {
     });
   });
 
+  it.each(["OLYMPUS DIGITAL CAMERA   ", "SONY DSC", "DCIM\\100MEDIA\\DJI_0042.JPG", "default", "sdr", "oplus_32"])(
+    "ignores the camera's own description %j",
+    async (ImageDescription) => {
+      expect((await readWithExif({ IFD0: { ImageDescription } })).description).toBe("");
+    },
+  );
+
+  it.each(["Stolen digital camera", "Samsung washer", "pan"])("keeps the description %j", async (ImageDescription) => {
+    expect((await readWithExif({ IFD0: { ImageDescription } })).description).toBe(ImageDescription);
+  });
+
   it("reads a UTF-8 EXIF description", () => {
     const bytes = Buffer.from(EXIF_JPEG);
     bytes.write("北屋根", bytes.indexOf("From EXIF"));

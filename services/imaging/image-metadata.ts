@@ -8,6 +8,7 @@ import { normalizeText } from "@/services/naming/text-limits";
 import type { Size } from "@/utils/size";
 import { truncateCharacters } from "@/utils/text";
 import { readBurstId } from "./burst-id";
+import { isCameraDescription } from "./camera-descriptions";
 import { parseCaptureTime } from "./capture-time";
 import { detectImageFormat } from "./image-format";
 import { isCompleteImage } from "./image-integrity";
@@ -81,8 +82,9 @@ function readDescription({ xmp, iptc, exif }: ExpandedTags): string {
     iptc?.["Caption/Abstract"]?.description,
     // exifreader joins the padding after a NUL terminator to the text with a comma.
     exif?.ImageDescription?.description.replace(/, \s*$/, ""),
-  ].map((description = "") => normalizeText(description));
-  return truncateCharacters(descriptions.find(Boolean) ?? "", PHOTO_TEXT_LIMITS.description);
+  ].map((text = "") => normalizeText(text));
+  const description = descriptions.find((text) => text && !isCameraDescription(text));
+  return truncateCharacters(description ?? "", PHOTO_TEXT_LIMITS.description);
 }
 
 function readKeywords({ xmp, iptc }: ExpandedTags): string[] {

@@ -7,6 +7,8 @@ export interface Permissions {
   getPermission(kind: PermissionKind): Promise<PermissionStatus>;
   requestPermission(kind: PermissionKind): Promise<PermissionStatus>;
   openSystemSettings(): Promise<void>;
-  /** Lets the user change which photos limited access includes. */
+  /** Lets the user change which photos limited access includes. On iOS it resolves before the user has chosen. */
   openLimitedLibraryPicker(): Promise<void>;
+  /** Reports a change of those photos. Subscribe only under limited access: on iOS it can request the permission. */
+  subscribeToLimitedLibrary(listener: () => void): () => void;
 }

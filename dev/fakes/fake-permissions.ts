@@ -22,5 +22,11 @@ export function createFakePermissions(controls: Controls): Permissions {
         locationPermission: "granted",
       }),
     openLimitedLibraryPicker: async () => controls.setState({ photoLibraryPermission: "granted" }),
+    subscribeToLimitedLibrary: (listener) =>
+      controls.subscribe((state, previousState) => {
+        if (state.photoLibraryPermission !== previousState.photoLibraryPermission) {
+          listener();
+        }
+      }),
   };
 }

@@ -34,4 +34,8 @@ export const permissions: Permissions = {
   requestPermission: async (kind) => toPermissionStatus(await PERMISSION_METHODS[kind].request()),
   openSystemSettings: () => Linking.openSettings(),
   openLimitedLibraryPicker: () => MediaLibrary.presentPermissionsPicker(["photo"]),
+  subscribeToLimitedLibrary(listener) {
+    const subscription = MediaLibrary.addListener(() => listener());
+    return () => subscription.remove();
+  },
 };

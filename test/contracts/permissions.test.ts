@@ -1,4 +1,4 @@
-import { describe, expect } from "vitest";
+import { describe, expect, vi } from "vitest";
 import { test } from "./subject";
 
 describe.for(["photoLibrary", "camera", "location"])("the %s permission", (kind) => {
@@ -13,4 +13,12 @@ describe.for(["photoLibrary", "camera", "location"])("the %s permission", (kind)
 test("limited library access is not reported as granted", async ({ subject: { controls, permissions } }) => {
   controls.setState({ photoLibraryPermission: "limited" });
   expect(await permissions.getPermission("photoLibrary")).toBe("limited");
+});
+
+test("a choice in the limited library picker reaches a subscriber", async ({ subject: { controls, permissions } }) => {
+  controls.setState({ photoLibraryPermission: "limited" });
+  const listener = vi.fn();
+  permissions.subscribeToLimitedLibrary(listener);
+  await permissions.openLimitedLibraryPicker();
+  await vi.waitFor(() => expect(listener).toHaveBeenCalledOnce());
 });

@@ -22,6 +22,7 @@ function createPhoneState() {
     cancelledDialog: null,
     isScreenProtected: false,
     locale: { languageTag: "en-GB", regionCode: "GB" },
+    libraryListeners: new Set(),
     positionListeners: new Set(),
     resizeSteps: [],
     unreleasedObjectCount: 0,

@@ -9,6 +9,16 @@ export const MediaSubtype = { LIVE_PHOTO: "livePhoto" };
 export const { getPermission: getPermissionsAsync, requestPermission: requestPermissionsAsync } =
   createPermissionMethods("photoLibrary");
 
+export function addListener(listener) {
+  phone.libraryListeners.add(listener);
+  return { remove: () => phone.libraryListeners.delete(listener) };
+}
+
+/** As on iOS, the user chooses after the promise has resolved. */
+export async function presentPermissionsPicker() {
+  setTimeout(() => phone.libraryListeners.forEach((listener) => listener({ hasIncrementalChanges: false })));
+}
+
 /** It throws synchronously, although the methods that call it return promises. */
 function assertIos() {
   if (!IS_IOS) {

@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-const ROOF_FOLDER = /^18 Alder Court roof/;
+const ROOF_FOLDER = /^18 Alder Court roof.* · /;
 
 /** Visits every screen in the language of `t`, and awaits `inspectScreen(name)` on each. */
 export async function visitEveryScreen(app, t, inspectScreen) {

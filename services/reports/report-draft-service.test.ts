@@ -13,6 +13,14 @@ describe("a draft", () => {
     expect(draft).toMatchObject({ title: "Roof A", photoOrder: [photos[0].id, photos[2].id] });
   });
 
+  test("of a folder omits a copy whose source it has", async () => {
+    const { app, folder, photos } = await createReportFixture();
+    app.photoStore.updateRecord(photos[1].id, { sourcePhotoId: photos[0].id });
+    app.photoStore.updateRecord(photos[2].id, { sourcePhotoId: "deleted-photo" });
+
+    expect(app.reportDraftService.createDraft(folder.id).photoOrder).toEqual([photos[0].id, photos[2].id]);
+  });
+
   test("starts each caption from the photo's caption, or else its description", async () => {
     const { app, photos, getItems } = await createReportFixture();
     app.photoStore.updateRecord(photos[0].id, { caption: "Ridge", description: "Unused" });

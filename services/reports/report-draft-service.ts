@@ -3,7 +3,7 @@ import { AppError } from "@/models/app-error";
 import type { Report, ReportOptions } from "@/models/report";
 import type { Platform } from "@/platform/platform";
 import { normalizeText, validateText } from "@/services/naming/text-limits";
-import { getFolderPhotos, sortPhotosByTime } from "@/services/photos/photo-queries";
+import { excludeCopies, getFolderPhotos, sortPhotosByTime } from "@/services/photos/photo-queries";
 import type { FeatureGuard } from "@/services/tiers/entitlement-service";
 import type { Stores } from "@/store/stores";
 import { getIds } from "@/utils/get-ids";
@@ -18,7 +18,7 @@ const MAX_DRAFT_BYTES = 950_000;
 export interface ReportDraftService {
   /** The folder's most recently edited report that has no PDF yet. */
   findOpenDraft(folderId: string): Report | undefined;
-  /** Without `photoIds`, the draft has all of the folder's photos. */
+  /** Without `photoIds`, the draft has each of the folder's photos once, without its copies. */
   createDraft(folderId: string, photoIds?: readonly string[]): Report;
   updateDraft(reportId: string, edit: (report: Report) => Report): void;
   /** The options also become the defaults of the next report. */
@@ -88,7 +88,9 @@ export function createReportDraftService({
         "updatedAt",
       ),
     createDraft(folderId, photoIds) {
-      const photos = photoIds ? photoStore.getRecords(photoIds) : getFolderPhotos(photoStore.getState(), folderId);
+      const photos = photoIds
+        ? photoStore.getRecords(photoIds)
+        : excludeCopies(getFolderPhotos(photoStore.getState(), folderId));
       const report: Report = {
         ...createIdentity(),
         folderId,

@@ -3,6 +3,7 @@ import type { MarkupShape } from "@/models/markup";
 import type { Photo } from "@/models/photo";
 import type { Report, ReportEntry, ReportRevision } from "@/models/report";
 import { normalizeName } from "@/services/naming/photo-names";
+import { excludeCopies, getFolderPhotos, sortPhotosByTime } from "@/services/photos/photo-queries";
 import type { RecordMap } from "@/store/collection-store";
 
 export const EMPTY_ENTRY: ReportEntry = { caption: null, heading: "", shapes: [] };
@@ -28,6 +29,18 @@ export function getReportName(report: Report): string {
 /** Omits the photos that have been deleted or moved to the vault. */
 export function getReportPhotos(report: Report, photos: RecordMap<Photo>): Photo[] {
   return report.photoOrder.flatMap((photoId) => photos.get(photoId) ?? []);
+}
+
+/** The photos that joined the folder after `report` was started, and that no report has included or left out. */
+export function listNewerPhotos(report: Report, reports: RecordMap<Report>, photos: RecordMap<Photo>): Photo[] {
+  const startTime = Date.parse(report.createdAt);
+  const folderReports = [...reports.values()].filter(({ folderId }) => folderId === report.folderId);
+  const newerPhotos = excludeCopies(getFolderPhotos(photos, report.folderId)).filter(
+    ({ id, addedAt }) =>
+      Date.parse(addedAt) > startTime &&
+      !folderReports.some(({ entries, photoOrder }) => id in entries || photoOrder.includes(id)),
+  );
+  return sortPhotosByTime(newerPhotos);
 }
 
 export function getFirstIndex(report: Report, reports: RecordMap<Report>, photos: RecordMap<Photo>): number {

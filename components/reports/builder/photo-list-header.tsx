@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { unionBy } from "lodash-es";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,12 +7,13 @@ import { Banner } from "@/components/ui/banner";
 import { Pill, PillScroller } from "@/components/ui/pill";
 import { SectionLabel } from "@/components/ui/section";
 import { useDraftEditor } from "@/hooks/use-draft-editor";
+import { usePhotos } from "@/hooks/use-photos";
 import { useReportSplit } from "@/hooks/use-report-split";
 import { showMenu } from "@/lib/overlays";
 import { showToast } from "@/lib/toast";
 import type { Photo } from "@/models/photo";
 import type { Report } from "@/models/report";
-import { sortPhotosByName, sortPhotosByTime } from "@/services/photos/photo-queries";
+import { getFolderPhotos, sortPhotosByName, sortPhotosByTime } from "@/services/photos/photo-queries";
 import { reorderPhotos } from "@/services/reports/report-edits";
 import { MAX_REPORT_PHOTOS } from "@/services/reports/report-limits";
 import { getIds } from "@/utils/get-ids";
@@ -20,6 +22,7 @@ export function PhotoListHeader({ report, photos }: { report: Report; photos: Ph
   const { t } = useTranslation();
   const { splitReport } = useReportSplit(report.id);
   const { editDraft } = useDraftEditor(report.id);
+  const availableCount = unionBy(getFolderPhotos(usePhotos(), report.folderId), photos, "id").length;
   const isOverLimit = photos.length > MAX_REPORT_PHOTOS;
   const choosePhotos = (): void => router.navigate(`/report/${report.id}/photos`);
 
@@ -37,7 +40,13 @@ export function PhotoListHeader({ report, photos }: { report: Report; photos: Ph
 
   return (
     <View className="gap-1">
-      <SectionLabel text={t("common.photoCount", { count: photos.length })} />
+      <SectionLabel
+        text={
+          photos.length < availableCount
+            ? `${t("common.photos")} · ${t("common.position", { index: photos.length, total: availableCount })}`
+            : t("common.photoCount", { count: photos.length })
+        }
+      />
       <PillScroller>
         <Pill icon="checkmark-done" label={t("builder.choosePhotos")} onPress={choosePhotos} />
         <Pill

@@ -6,6 +6,7 @@ import { RowGroup } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import type { Report } from "@/models/report";
 import { DraftTextField } from "./draft-text-field";
+import { NewerPhotosNotice } from "./newer-photos-notice";
 
 /** The list's top padding and a margin under the field. */
 const FIELD_MARGIN = 12;
@@ -42,6 +43,7 @@ export function ReportForm({ report, onFieldFocus }: ReportFormProps): ReactNode
   const fieldProps = { reportId: report.id, onFieldFocus };
   return (
     <View className="gap-3">
+      <NewerPhotosNotice report={report} />
       <FormField {...fieldProps} field="title" label={t("builder.reportTitle")} />
       <FormField
         {...fieldProps}

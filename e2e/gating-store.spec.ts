@@ -53,6 +53,15 @@ test("gating the paywall shows prices, terms and the three tiers", async ({ app,
   }
 });
 
+test("gating the price is in view with the Subscribe button on a small phone", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await launchInFolder(app);
+
+  await app.pressButtons("Report");
+
+  await expect(app.getText("Personal · $4.99 a month")).toBeInViewport();
+});
+
 for (const [button, storeMode, expectedMessage] of [
   [SUBSCRIBE, "cancelled", "Purchase canceled. You were not charged."],
   [SUBSCRIBE, "declined", "The payment was declined."],

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { FormScrollView } from "@/components/ui/form-scroll-view";
@@ -51,6 +52,12 @@ export function Paywall({ feature, folderId, notice }: PaywallProps): ReactNode 
   const footer = purchaseService.isAvailable && (
     <>
       {outcome && <OutcomeMessage outcome={outcome} />}
+      {/* On a small screen the offers start below the visible area, and the button must not show without its price. */}
+      {selectedOffer && (
+        <AppText variant="footnote" tone="muted" align="center" maxFontSizeMultiplier={1.3}>
+          {`${tierName} · ${t(`paywall.price.${selectedOffer.period}`, { price: selectedOffer.displayPrice })}`}
+        </AppText>
+      )}
       <Button
         label={getPurchaseLabel()}
         disabled={!selectedOffer || isAlreadyOrdered}

@@ -10,4 +10,6 @@ export interface Biometrics {
   isAvailable(): Promise<boolean>;
   /** The device passcode is not accepted. */
   authenticateUser(prompt: BiometricPrompt): Promise<BiometricResult>;
+  /** Accepts a biometric or the device passcode. True without a prompt on a device that has neither. */
+  confirmDeviceOwner(message: string): Promise<boolean>;
 }

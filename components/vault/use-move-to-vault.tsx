@@ -30,7 +30,7 @@ export function useMoveToVault(onComplete?: () => void): Action<[photoIds: strin
       </Sheet>
     ));
     if (pin) {
-      await vaultLock.createPin(pin);
+      await vaultLock.createPin(pin, t("vault.unlock"));
       await refetchStatus();
     }
     return pin !== undefined;

@@ -15,7 +15,7 @@ export function VaultUnlock({ status }: { status: VaultLockStatus }): ReactNode 
   const { refetch } = useVaultLockStatus();
   const resetVault = useVaultReset();
   const createPin = useAction(async (pin: string) => {
-    await vaultLock.createPin(pin);
+    await vaultLock.createPin(pin, t("vault.unlock"));
     await vaultLock.unlockWithPin(pin);
     await refetch();
   });

@@ -62,6 +62,8 @@ export async function createFakeDevice(host: DeviceHost, controls: Controls): Pr
         const { biometricResult } = controls.getState();
         return biometricResult === "notEnrolled" ? "cancelled" : biometricResult;
       },
+      // The user knows the device passcode.
+      confirmDeviceOwner: async () => controls.getState().biometricResult !== "cancelled",
     },
     screenPrivacy: {
       async setProtectionEnabled(isEnabled) {

@@ -16,4 +16,6 @@ export const biometrics: Biometrics = {
     }
     return result.error === "authentication_failed" || result.error === "lockout" ? "failure" : "cancelled";
   },
+  confirmDeviceOwner: async (promptMessage) =>
+    (await getEnrolledLevelAsync()) === SecurityLevel.NONE || (await authenticateAsync({ promptMessage })).success,
 };

@@ -155,3 +155,26 @@ describe("leaving the app", () => {
     expect(app.vaultLock.lockStore.getState()).toEqual({ isUnlocked });
   });
 });
+
+describe("a vault that was restored without its PIN", () => {
+  async function createRestoredApp() {
+    const { app, photos } = await createAppWithVault(1);
+    await app.vaultMoveIn.movePhotosIn([photos[0].id]);
+    await app.vaultLock.deletePin();
+    return app.relaunchApp();
+  }
+
+  it("takes no new PIN unless the device's owner authenticates", async () => {
+    const app = await createRestoredApp();
+    app.controls.setState({ biometricResult: "cancelled" });
+    await expect(app.vaultLock.createPin("1357", "Unlock")).rejects.toMatchObject({ code: "vault.errors.locked" });
+    expect(await app.vaultLock.unlockWithPin("1357")).toBe(false);
+  });
+
+  it("opens with its photos under the owner's new PIN", async () => {
+    const app = await createRestoredApp();
+    await app.vaultLock.createPin("1357", "Unlock");
+    await app.vaultLock.unlockWithPin("1357");
+    expect((await app.vaultContents.listEntries()).entries).toHaveLength(1);
+  });
+});

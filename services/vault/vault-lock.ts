@@ -29,8 +29,11 @@ export interface VaultLockStatus {
 export interface VaultLock {
   lockStore: StoreApi<{ isUnlocked: boolean }>;
   getStatus(): Promise<VaultLockStatus>;
-  /** Sets the first PIN. It leaves the vault locked. */
-  createPin(pin: string): Promise<void>;
+  /**
+   * Sets the first PIN and leaves the vault locked. A backup that is restored without the keychain has photos but no
+   * PIN. The device's owner must then authenticate, in a system prompt with `promptMessage`.
+   */
+  createPin(pin: string, promptMessage: string): Promise<void>;
   /** Resolves to false for a wrong PIN, which counts as a failed attempt, and during a lockout. */
   verifyPin(pin: string): Promise<boolean>;
   changePin(currentPin: string, newPin: string): Promise<boolean>;
@@ -161,9 +164,12 @@ export function createVaultLock({
     getStatus,
     verifyPin,
     assertUnlocked,
-    async createPin(pin) {
+    async createPin(pin, promptMessage) {
       if (await readConfig()) {
         throw new AppError("vault.errors.locked", "A PIN already exists");
+      }
+      if (!(await isVaultEmpty()) && !(await biometrics.confirmDeviceOwner(promptMessage))) {
+        throw new AppError("vault.errors.locked", "confirmDeviceOwner returned false");
       }
       await storePin(pin, false);
     },

@@ -18,6 +18,14 @@ describe("Biometrics", () => {
     );
   });
 
+  test.for([
+    ["notEnrolled", true],
+    ["cancelled", false],
+  ])("confirmDeviceOwner with the biometric result %s gives %s", async ([biometricResult, expected], { subject }) => {
+    subject.controls.setState({ biometricResult });
+    expect(await subject.biometrics.confirmDeviceOwner("Unlock")).toBe(expected);
+  });
+
   test("it is available only with an enrolled biometric", async ({ subject: { biometrics, controls } }) => {
     expect(await biometrics.isAvailable()).toBe(true);
     controls.setState({ biometricResult: "notEnrolled" });

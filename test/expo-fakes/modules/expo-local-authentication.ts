@@ -1,6 +1,6 @@
 import { phone } from "../phone";
 
-export const SecurityLevel = { SECRET: 1, BIOMETRIC_STRONG: 3 };
+export const SecurityLevel = { NONE: 0, SECRET: 1, BIOMETRIC_STRONG: 3 };
 
 const RESULTS = {
   success: { success: true },
@@ -14,7 +14,8 @@ export async function getEnrolledLevelAsync() {
   return isEnrolled ? SecurityLevel.BIOMETRIC_STRONG : SecurityLevel.SECRET;
 }
 
-/** The user knows the device passcode and enters it wherever the prompt allows. */
+/** Unless the user cancels, they enter the device passcode wherever the prompt allows. */
 export async function authenticateAsync({ disableDeviceFallback }) {
-  return disableDeviceFallback ? RESULTS[phone.controls.getState().biometricResult] : RESULTS.success;
+  const { biometricResult } = phone.controls.getState();
+  return disableDeviceFallback || biometricResult === "cancelled" ? RESULTS[biometricResult] : RESULTS.success;
 }

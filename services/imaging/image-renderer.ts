@@ -1,5 +1,5 @@
 import { noop } from "lodash-es";
-import { AppError } from "@/models/app-error";
+import { AppError, throwIfError } from "@/models/app-error";
 import { type ImageFormat, isOpaqueFormat } from "@/models/photo";
 import type { ResizeOptions } from "@/platform/image-resizer";
 import type { ImageSource } from "@/platform/photo-library";
@@ -81,10 +81,7 @@ export function createImageRenderer({
 
   return {
     async renderImage(source, sourceInfo, { bounds, quality, format = "jpeg" }) {
-      const pixelCountError = validatePixelCount(sourceInfo);
-      if (pixelCountError) {
-        throw pixelCountError;
-      }
+      throwIfError(validatePixelCount(sourceInfo));
       const target = getResizeTarget(sourceInfo, bounds);
       if (isOpaqueFormat(sourceInfo.format) || format === "png") {
         return resizeToBytes(source, sourceInfo, { target, format, quality });

@@ -28,7 +28,7 @@ export function runWithSkiaImage<Result>(skia: SkiaApi, bytes: Uint8Array, task:
 }
 
 /** Runs `draw` on a transparent canvas. The caller must dispose of the result. */
-export function drawImage(skia: SkiaApi, size: Size, draw: (canvas: SkCanvas) => void): SkImage {
+export function renderToImage(skia: SkiaApi, size: Size, draw: (canvas: SkCanvas) => void): SkImage {
   const surface = skia.Surface.Make(size.width, size.height);
   if (!surface) {
     throw new Error(`Skia failed to allocate a surface of ${size.width} x ${size.height}`);
@@ -43,7 +43,7 @@ export function drawImage(skia: SkiaApi, size: Size, draw: (canvas: SkCanvas) =>
 
 /** Runs `draw`, which must cover the canvas, and encodes a JPEG. `quality` is from 0 to 1. */
 export function drawJpeg(skia: SkiaApi, size: Size, quality: number, draw: (canvas: SkCanvas) => void): Uint8Array {
-  const image = drawImage(skia, size, draw);
+  const image = renderToImage(skia, size, draw);
   try {
     return image.encodeToBytes(SKIA_JPEG_FORMAT, Math.round(quality * 100));
   } finally {

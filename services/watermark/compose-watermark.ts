@@ -1,6 +1,6 @@
 import type { SkiaApi } from "@/platform/graphics";
 import { readExifOrientation } from "@/services/imaging/image-metadata";
-import { assertOpaqueImageDrawn, drawJpeg, runWithSkiaImage } from "@/services/imaging/skia-image";
+import { assertOpaqueImageDrawn, drawJpeg, getImageSize, runWithSkiaImage } from "@/services/imaging/skia-image";
 import { readRgbProfile, removeRenderingHints, writeColorProfile } from "@/services/metadata/jpeg/color-profile";
 import type { Watermark } from "./watermark-layout";
 
@@ -18,7 +18,7 @@ export function composeWatermark(skia: SkiaApi, bytes: Uint8Array, watermark: Wa
   const orientation = readExifOrientation(bytes);
   const degrees = ROTATION_DEGREES[orientation] ?? 0;
   const jpeg = runWithSkiaImage(skia, removeRenderingHints(bytes), (image) => {
-    const [width, height] = [image.width(), image.height()];
+    const { width, height } = getImageSize(image);
     const size = degrees % 180 === 0 ? { width, height } : { width: height, height: width };
     return drawJpeg(skia, size, WATERMARK_JPEG_QUALITY, (canvas) => {
       canvas.save();

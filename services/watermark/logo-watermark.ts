@@ -2,7 +2,7 @@ import type { SkImage } from "@shopify/react-native-skia";
 import { isEqual } from "lodash-es";
 import type { WatermarkPreset } from "@/models/watermark";
 import type { SkiaApi } from "@/platform/graphics";
-import { drawImage, getImageSize, runWithSkiaImage } from "@/services/imaging/skia-image";
+import { getImageSize, renderToImage, runWithSkiaImage } from "@/services/imaging/skia-image";
 import { scaleSize, scaleToFit, type Size } from "@/utils/size";
 import { getOrigin, type Watermark } from "./watermark-layout";
 
@@ -17,7 +17,7 @@ export function createLogoWatermark(skia: SkiaApi, logoBytes: Uint8Array, preset
   function renderMark(photoSize: Size): SkImage {
     return runWithSkiaImage(skia, logoBytes, (logo) => {
       const markSize = scaleToFit(getImageSize(logo), scaleSize(photoSize, preset.scale));
-      return drawImage(skia, markSize, (canvas) => {
+      return renderToImage(skia, markSize, (canvas) => {
         const paint = skia.Paint();
         paint.setAlphaf(preset.opacity);
         canvas.scale(markSize.width / logo.width(), markSize.height / logo.height());

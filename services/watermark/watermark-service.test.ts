@@ -3,7 +3,7 @@ import sharp from "sharp";
 import { describe, expect, it, vi } from "vitest";
 import { DEFAULT_WATERMARK_PRESET } from "@/models/watermark";
 import { readImageMetadata } from "@/services/imaging/image-metadata";
-import { drawImage } from "@/services/imaging/skia-image";
+import { renderToImage } from "@/services/imaging/skia-image";
 import { createJpeg } from "@/test/images";
 import { abortAfter, createAppWithFiles, editAsset, getSortedHashes, listLibraryHashes } from "@/test/library-fixtures";
 import { decodeUpright, findChangedRegion } from "@/test/pixel-comparison";
@@ -169,7 +169,7 @@ describe("a batch", () => {
   it("names a photo that Skia opens but fails to draw", async () => {
     const { app, photos } = await createAppWithPhotos(1, { tier: "pro" });
     const skia = await app.platform.graphics.loadSkia();
-    vi.spyOn(skia.Image, "MakeImageFromEncoded").mockReturnValueOnce(drawImage(skia, photos[0], noop));
+    vi.spyOn(skia.Image, "MakeImageFromEncoded").mockReturnValueOnce(renderToImage(skia, photos[0], noop));
     expect(await watermarkPhotos(app, photos)).toMatchObject({
       succeededCount: 0,
       skippedItems: [{ name: "photo-1", error: { code: "photos.errors.damaged" } }],
@@ -187,6 +187,12 @@ describe("a batch", () => {
     const copies = await watermarkFiles(files, { kind: "logo", scale: 0.25 });
     const marks = await Promise.all(files.map((bytes, index) => findChangedRegion(bytes, copies[index])));
     expect(marks.map(({ left, right }) => right - left)).toEqual(sizes.map(() => expect.closeTo(0.25, 1.5)));
+  });
+
+  it("fails before it draws anything if the copies cannot fit on the disk", async () => {
+    const { app, photos } = await createAppWithPhotos(2, { tier: "pro" });
+    app.controls.setState({ diskCapacityBytes: 0 });
+    await expect(watermarkPhotos(app, photos)).rejects.toMatchObject({ code: "storage.errors.diskFull" });
   });
 
   it("stores its preset", async () => {

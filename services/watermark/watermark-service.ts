@@ -1,3 +1,4 @@
+import { sumBy } from "lodash-es";
 import { AppError, throwIfError } from "@/models/app-error";
 import type { Photo } from "@/models/photo";
 import { WATERMARK_TEXT_LIMIT, type WatermarkPreset, watermarkPresetSchema } from "@/models/watermark";
@@ -12,6 +13,7 @@ import { createFileName } from "@/services/naming/file-names";
 import { normalizeName } from "@/services/naming/photo-names";
 import { validateText } from "@/services/naming/text-limits";
 import { type BatchResult, runBatch } from "@/services/photos/run-batch";
+import { assertFreeSpace } from "@/services/storage/disk-space";
 import type { Stores } from "@/store/stores";
 import type { JobOptions } from "@/utils/job";
 import { composeWatermark } from "./compose-watermark";
@@ -104,10 +106,12 @@ export function createWatermarkService({
     renderPreview: (imageBytes, preset) =>
       runWithWatermark(preset, async (watermark) => composeWatermark(await graphics.loadSkia(), imageBytes, watermark)),
     watermarkPhotos: (photoIds, preset, getCopyName, options = {}) =>
-      runWithWatermark(preset, (watermark) => {
+      runWithWatermark(preset, async (watermark) => {
         watermarkPresetStore.updateState(preset);
+        const photos = photoStore.getRecords(photoIds);
+        await assertFreeSpace(fileSystem, sumBy(photos, "bytes"));
         return runBatch(
-          photoStore.getRecords(photoIds),
+          photos,
           (photo) => photo.displayName,
           { ...options, concurrency: CONCURRENCY },
           (photo) => createCopy(photo, watermark, getCopyName(photo.displayName)),

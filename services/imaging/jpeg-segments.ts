@@ -1,6 +1,10 @@
 import { createDataView } from "@/utils/bytes";
+import type { Size } from "@/utils/size";
 
 export const JPEG_MARKERS = { startOfScan: 0xda, endOfImage: 0xd9, app0: 0xe0, app1: 0xe1, app2: 0xe2, app13: 0xed };
+
+const FRAME_MARKERS = [0xc0, 0xc1, 0xc2, 0xc3, 0xc5, 0xc6, 0xc7, 0xc9, 0xca, 0xcb, 0xcd, 0xce, 0xcf];
+const MIN_FRAME_LENGTH = 6;
 
 export interface JpegSegment {
   marker: number;
@@ -34,4 +38,14 @@ export function parseJpegSegments(bytes: Uint8Array): JpegSegment[] | null {
     start = bytes.indexOf(0xff, end);
   }
   return null;
+}
+
+/** The size as stored, before any EXIF orientation. Null without a complete frame header. */
+export function readJpegFrame(segments: readonly JpegSegment[]): (Size & { componentCount: number }) | null {
+  const payload = segments.find(({ marker }) => FRAME_MARKERS.includes(marker))?.payload;
+  if (!payload || payload.length < MIN_FRAME_LENGTH) {
+    return null;
+  }
+  const view = createDataView(payload);
+  return { height: view.getUint16(1), width: view.getUint16(3), componentCount: view.getUint8(5) };
 }

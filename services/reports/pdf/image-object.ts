@@ -1,14 +1,12 @@
-import { JPEG_MARKERS, parseJpegSegments } from "@/services/imaging/jpeg-segments";
-import { concatBytes, createDataView } from "@/utils/bytes";
+import { JPEG_MARKERS, parseJpegSegments, readJpegFrame } from "@/services/imaging/jpeg-segments";
+import { concatBytes } from "@/utils/bytes";
 
-/** Baseline, extended and progressive. */
-const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
 const METADATA_MARKERS = [JPEG_MARKERS.app1, JPEG_MARKERS.app13];
 
 /** Serializes `jpeg` as a PDF image object, without its EXIF, XMP and IPTC segments. */
 export function serializeImageObject(jpeg: Uint8Array): Uint8Array[] {
   const segments = parseJpegSegments(jpeg);
-  const frame = segments?.find((segment) => FRAME_MARKERS.includes(segment.marker));
+  const frame = segments && readJpegFrame(segments);
   if (!segments || !frame) {
     throw new Error(`jpeg (${jpeg.length} bytes) has no frame header`);
   }
@@ -16,11 +14,10 @@ export function serializeImageObject(jpeg: Uint8Array): Uint8Array[] {
   const header = concatBytes([jpeg.subarray(0, 2), ...keptSegments.map(({ start, end }) => jpeg.subarray(start, end))]);
   const scanData = jpeg.subarray(segments.at(-1)?.end);
 
-  const view = createDataView(frame.payload);
   const entries = [
     "/Type /XObject /Subtype /Image /Filter /DCTDecode /BitsPerComponent 8",
-    `/Width ${view.getUint16(3)} /Height ${view.getUint16(1)}`,
-    `/ColorSpace /${view.getUint8(5) === 1 ? "DeviceGray" : "DeviceRGB"}`,
+    `/Width ${frame.width} /Height ${frame.height}`,
+    `/ColorSpace /${frame.componentCount === 1 ? "DeviceGray" : "DeviceRGB"}`,
     `/Length ${header.length + scanData.length}`,
   ];
   const encoder = new TextEncoder();

@@ -59,7 +59,7 @@ const appConfig: ExpoConfig = {
   name: "ShotDocket",
   slug: "shotdocket",
   scheme: "shotdocket",
-  version: "1.0.0",
+  version: "1.1.0",
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",

@@ -100,7 +100,11 @@ test("report order: a drag changes the PDF", async ({ app, page }) => {
   await page.mouse.down();
   // The tile grows when the long press starts the drag.
   await expect.poll(async () => (await tile.boundingBox()).width).toBeGreaterThan(width * 1.05);
-  await moveMouseTo(app.getButton("3. photo-3"));
+  const targetTile = app.getButton("3. photo-3");
+  const { x: targetX } = await targetTile.boundingBox();
+  await moveMouseTo(targetTile);
+  // The grid handles a move on a later frame, and then shifts the tile under the pointer.
+  await expect.poll(async () => (await targetTile.boundingBox()).x).toBeLessThan(targetX - width / 2);
   await page.mouse.up();
   await expect(app.getButton("3. photo-1")).toBeVisible();
   await app.pressButtons("Done");

@@ -4,9 +4,10 @@ import { createCodedFiles } from "@/test/report-photos";
 import { expect, test } from "./support/fixtures";
 import { expectPhotoOrder, generatePdf, getCaptionField, openBuilder, openFolder } from "./support/report-steps";
 
+/** The steps are small, because in a browser gesture-handler drops each move that crosses the dragged view's edge. */
 async function moveMouseTo(locator, xFraction = 0.5, yFraction = 0.5) {
   const { x, y, width, height } = await locator.boundingBox();
-  await locator.page().mouse.move(x + width * xFraction, y + height * yFraction, { steps: 8 });
+  await locator.page().mouse.move(x + width * xFraction, y + height * yFraction, { steps: 40 });
 }
 
 test("report captions: Enter, Next, same as previous and a recent phrase", async ({ app, page }) => {

@@ -12,8 +12,14 @@ export interface ChromiumPrinter {
 
 /** Prints with scripts and the network off. */
 export async function launchChromiumPrinter(): Promise<ChromiumPrinter> {
-  // Hinted glyph advances would space the letters unevenly on paper.
-  const browser = await chromium.launch({ executablePath: findChromium(), args: ["--font-render-hinting=none"] });
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    // Hinted glyph advances would space the letters unevenly on paper.
+    args: ["--font-render-hinting=none"],
+    // Playwright's handlers would close Chromium but leave this process running, with its port bound.
+    handleSIGTERM: false,
+    handleSIGHUP: false,
+  });
   const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
   await page.route("**/*", (route) => route.abort());
   const runSerially = pLimit(1);

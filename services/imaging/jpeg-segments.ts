@@ -15,6 +15,12 @@ export interface JpegSegment {
   payload: Uint8Array;
 }
 
+interface JpegFrame extends Size {
+  /** Identifies the coding process. */
+  marker: number;
+  componentCount: number;
+}
+
 /** Lists the header segments up to and including the first start-of-scan. Null if the header is malformed. */
 export function parseJpegSegments(bytes: Uint8Array): JpegSegment[] | null {
   const view = createDataView(bytes);
@@ -41,11 +47,16 @@ export function parseJpegSegments(bytes: Uint8Array): JpegSegment[] | null {
 }
 
 /** The size as stored, before any EXIF orientation. Null without a complete frame header. */
-export function readJpegFrame(segments: readonly JpegSegment[]): (Size & { componentCount: number }) | null {
-  const payload = segments.find(({ marker }) => FRAME_MARKERS.includes(marker))?.payload;
-  if (!payload || payload.length < MIN_FRAME_LENGTH) {
+export function readJpegFrame(segments: readonly JpegSegment[]): JpegFrame | null {
+  const segment = segments.find(({ marker }) => FRAME_MARKERS.includes(marker));
+  if (!segment || segment.payload.length < MIN_FRAME_LENGTH) {
     return null;
   }
-  const view = createDataView(payload);
-  return { height: view.getUint16(1), width: view.getUint16(3), componentCount: view.getUint8(5) };
+  const view = createDataView(segment.payload);
+  return {
+    marker: segment.marker,
+    height: view.getUint16(1),
+    width: view.getUint16(3),
+    componentCount: view.getUint8(5),
+  };
 }
